@@ -1,0 +1,35 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+import type { Day, Month } from './time';
+
+export type TabParams = {
+  Today: { day?: Day } | undefined;
+  Calendar: { day?: Day; view?: 'month' | 'super' } | undefined;
+  Inbox: undefined;
+  Stats: { month?: Month } | undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  GoalDay: { day: Day; goalId: string };
+  TaskDetail: { taskId: string };
+  TaskEditor: { taskId?: string; day?: Day | 'inbox'; goalId?: string } | undefined;
+  Goals: undefined;
+  GoalEditor: { goalId?: string } | undefined;
+  Routines: undefined;
+  RoutineEditor: { routineId?: string } | undefined;
+  DDays: undefined;
+  DDayEditor: { dDayId?: string } | undefined;
+  Report: { month: Month };
+  GoalYear: { goalId: string; year?: string };
+  Search: undefined;
+  Settings: undefined;
+  Sync: undefined;
+  Export: undefined;
+  Restore: undefined;
+  Import: undefined;
+  RecentlyDeleted: undefined;
+  Privacy: undefined;
+  Widget: undefined;
+  NotFound: undefined;
+};

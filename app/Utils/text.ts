@@ -1,0 +1,19 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
+/** Counts what a person sees as one character: a family emoji is one. */
+export const lengthOf = (text: string): number => [...splitGraphemes(text)].length;
+
+/** The first `limit` characters as a person counts them, and the rest. */
+export const splitAtLength = (text: string, limit: number): [kept: string, rest: string] => {
+  if (text.length <= limit) return [text, ''];
+  let end = 0;
+  let count = 0;
+  for (const character of splitGraphemes(text)) {
+    if (count++ === limit) break;
+    end += character.length;
+  }
+  return [text.slice(0, end), text.slice(end)];
+};
+
+export const fitsLength = (text: string, limit: number): boolean =>
+  splitAtLength(text, limit)[1] === '';

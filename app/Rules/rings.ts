@@ -1,0 +1,24 @@
+import type { Goal, Ring, Task } from '@Types/entities';
+import { remembered } from '@Utils/memoize';
+
+import { goalOf, inGoalOrder } from './goals';
+
+export interface GoalTasks extends Ring {
+  tasks: Task[];
+}
+
+/** One ring for each goal that has tasks, in goal order. */
+export const ringsOf = (tasks: readonly Task[], goals: readonly Goal[]): GoalTasks[] => {
+  const rings = new Map<Goal, GoalTasks>();
+  const emptyRing = (goal: Goal): GoalTasks => ({ goal, done: 0, total: 0, tasks: [] });
+  for (const task of tasks) {
+    const ring = remembered(rings, goalOf(goals, task.goalId), emptyRing);
+    ring.tasks.push(task);
+    ring.total += 1;
+    if (task.done) ring.done += 1;
+  }
+  return [...rings.values()].sort((a, b) => inGoalOrder(a.goal, b.goal));
+};
+
+export const isClosed = ({ done, total }: Pick<Ring, 'done' | 'total'>): boolean =>
+  total > 0 && done === total;

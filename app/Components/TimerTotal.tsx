@@ -1,0 +1,4 @@
+// PENDING
+const TimerTotal = (_props: { taskId: string }): null => null;
+
+export default TimerTotal;

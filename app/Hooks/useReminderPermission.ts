@@ -1,0 +1,2 @@
+// PENDING
+export const useReminderPermission = (): (() => Promise<void>) => async () => undefined;

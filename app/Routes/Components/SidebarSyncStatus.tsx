@@ -1,0 +1,4 @@
+// PENDING
+const SidebarSyncStatus = (): null => null;
+
+export default SidebarSyncStatus;

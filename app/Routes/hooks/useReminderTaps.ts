@@ -1,0 +1,2 @@
+// PENDING
+export const useReminderTaps = (_openTask: (taskId: string) => void): void => undefined;

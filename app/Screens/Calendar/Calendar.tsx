@@ -1,0 +1,4 @@
+// PENDING
+const Calendar = (): null => null;
+
+export default Calendar;

@@ -1,0 +1,4 @@
+// PENDING
+const DDayEditor = (): null => null;
+
+export default DDayEditor;

@@ -1,0 +1,4 @@
+// PENDING
+const DDays = (): null => null;
+
+export default DDays;

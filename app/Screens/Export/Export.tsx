@@ -1,0 +1,4 @@
+// PENDING
+const Export = (): null => null;
+
+export default Export;

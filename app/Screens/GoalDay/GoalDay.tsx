@@ -1,0 +1,4 @@
+// PENDING
+const GoalDay = (): null => null;
+
+export default GoalDay;

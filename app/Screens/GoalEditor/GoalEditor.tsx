@@ -1,0 +1,4 @@
+// PENDING
+const GoalEditor = (): null => null;
+
+export default GoalEditor;

@@ -1,0 +1,4 @@
+// PENDING
+const GoalYear = (): null => null;
+
+export default GoalYear;

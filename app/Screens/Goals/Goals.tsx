@@ -1,0 +1,4 @@
+// PENDING
+const Goals = (): null => null;
+
+export default Goals;

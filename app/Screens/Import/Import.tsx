@@ -1,0 +1,4 @@
+// PENDING
+const Import = (): null => null;
+
+export default Import;

@@ -1,0 +1,4 @@
+// PENDING
+const Inbox = (): null => null;
+
+export default Inbox;

@@ -1,0 +1,4 @@
+// PENDING
+const NotFound = (): null => null;
+
+export default NotFound;

@@ -1,0 +1,4 @@
+// PENDING
+const Privacy = (): null => null;
+
+export default Privacy;

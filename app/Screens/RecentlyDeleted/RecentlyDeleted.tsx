@@ -1,0 +1,4 @@
+// PENDING
+const RecentlyDeleted = (): null => null;
+
+export default RecentlyDeleted;

@@ -1,0 +1,4 @@
+// PENDING
+const Report = (): null => null;
+
+export default Report;

@@ -1,0 +1,4 @@
+// PENDING
+const Restore = (): null => null;
+
+export default Restore;

@@ -1,0 +1,4 @@
+// PENDING
+const RoutineEditor = (): null => null;
+
+export default RoutineEditor;

@@ -1,0 +1,4 @@
+// PENDING
+const Routines = (): null => null;
+
+export default Routines;

@@ -1,0 +1,4 @@
+// PENDING
+const Search = (): null => null;
+
+export default Search;

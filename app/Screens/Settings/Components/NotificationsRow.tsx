@@ -1,0 +1,4 @@
+// PENDING
+const NotificationsRow = (): null => null;
+
+export default NotificationsRow;

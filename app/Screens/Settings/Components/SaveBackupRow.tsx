@@ -1,0 +1,4 @@
+// PENDING
+const SaveBackupRow = (): null => null;
+
+export default SaveBackupRow;

@@ -1,0 +1,4 @@
+// PENDING
+const StorageNotice = (): null => null;
+
+export default StorageNotice;

@@ -1,0 +1,4 @@
+// PENDING
+const SyncRow = (): null => null;
+
+export default SyncRow;

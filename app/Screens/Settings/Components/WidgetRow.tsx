@@ -1,0 +1,4 @@
+// PENDING
+const WidgetRow = (): null => null;
+
+export default WidgetRow;

@@ -1,0 +1,4 @@
+// PENDING
+const Settings = (): null => null;
+
+export default Settings;

@@ -1,0 +1,4 @@
+// PENDING
+const Stats = (): null => null;
+
+export default Stats;

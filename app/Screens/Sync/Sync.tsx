@@ -1,0 +1,4 @@
+// PENDING
+const Sync = (): null => null;
+
+export default Sync;

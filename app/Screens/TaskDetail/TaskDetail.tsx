@@ -1,0 +1,4 @@
+// PENDING
+const TaskDetail = (): null => null;
+
+export default TaskDetail;

@@ -1,0 +1,4 @@
+// PENDING
+const TaskEditor = (): null => null;
+
+export default TaskEditor;

@@ -1,0 +1,4 @@
+// PENDING
+const PinnedDDays = (): null => null;
+
+export default PinnedDDays;

@@ -1,0 +1,4 @@
+// PENDING
+const ReconnectNotice = (): null => null;
+
+export default ReconnectNotice;

@@ -1,0 +1,4 @@
+// PENDING
+const Today = (): null => null;
+
+export default Today;

@@ -1,0 +1,4 @@
+// PENDING
+const Widget = (): null => null;
+
+export default Widget;

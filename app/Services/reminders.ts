@@ -1,0 +1,5 @@
+// PENDING
+export const startReminders =
+  (_planner: object): (() => void) =>
+  () =>
+    undefined;

@@ -1,0 +1,5 @@
+// PENDING
+export const startSync =
+  (_planner: object): (() => void) =>
+  () =>
+    undefined;

@@ -1,0 +1,5 @@
+// PENDING
+export const startWidget =
+  (_planner: object): (() => void) =>
+  () =>
+    undefined;

@@ -1,0 +1,4 @@
+// PENDING
+const AiReportSection = (): null => null;
+
+export default AiReportSection;

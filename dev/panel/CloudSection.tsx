@@ -1,0 +1,4 @@
+// PENDING
+const CloudSection = (): null => null;
+
+export default CloudSection;

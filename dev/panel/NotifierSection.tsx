@@ -1,0 +1,4 @@
+// PENDING
+const NotifierSection = (): null => null;
+
+export default NotifierSection;

@@ -1,0 +1,4 @@
+// PENDING
+const WidgetSection = (): null => null;
+
+export default WidgetSection;

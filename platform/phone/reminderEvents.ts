@@ -1,0 +1,2 @@
+// PENDING
+export const registerReminderEvents = (_planner: object): void => undefined;

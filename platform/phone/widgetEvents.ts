@@ -1,0 +1,2 @@
+// PENDING
+export const registerWidgetEvents = (_planner: object): void => undefined;

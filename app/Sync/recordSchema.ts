@@ -4,13 +4,17 @@ import { GOAL_COLORS } from '@Constants/goalColors';
 import { MAX_LENGTH } from '@Constants/limits';
 import type { EntityName } from '@Types/entities';
 import type { Stamp, StampedRecord } from '@Types/records';
+import type { Instant } from '@Types/time';
 import { isDay } from '@Utils/days';
 import { fitsLength } from '@Utils/text';
 import { isTimeOfDay, isWallTime } from '@Utils/wallClock';
 
-const LAST_INSTANT = Date.UTC(9999, 0);
+import { hasContent, LAST_INSTANT } from './record';
 
-const isObject = (value: unknown): value is Record<string, unknown> =>
+/** A routine generates a task for each day since `from`, so centuries of them would hang the app. */
+const EARLIEST_ROUTINE_DAY = '2000-01-01';
+
+export const isObject = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
 const isStamp = (value: unknown): value is Stamp =>
@@ -18,12 +22,16 @@ const isStamp = (value: unknown): value is Stamp =>
   value.length === 2 &&
   Number.isSafeInteger(value[0]) &&
   value[0] >= 0 &&
+  value[0] <= LAST_INSTANT &&
   typeof value[1] === 'string';
 
 const name = v.pipe(v.string(), v.regex(/^[\w.:-]{1,100}$/));
 const instant = v.pipe(v.number(), v.minValue(0), v.maxValue(LAST_INSTANT));
 const day = v.custom(isDay);
+const from = v.custom((value) => isDay(value) && value >= EARLIEST_ROUTINE_DAY);
 const order = v.pipe(v.number(), v.finite());
+
+export const isInstant = (value: unknown): value is Instant => v.is(instant, value);
 
 const text = (shortest: number, longest: number): v.GenericSchema =>
   v.custom(
@@ -59,7 +67,7 @@ const DATA_SCHEMAS: Record<EntityName, v.GenericSchema> = {
     startDate: day,
     endDate: v.nullish(day),
     reminderTime: v.nullish(v.custom(isTimeOfDay)),
-    from: day,
+    from,
   }),
   timerSession: v.object({
     taskId: name,
@@ -78,7 +86,7 @@ const DATA_SCHEMAS: Record<EntityName, v.GenericSchema> = {
 const dataSchemaOf = new Map<string, v.GenericSchema>(Object.entries(DATA_SCHEMAS));
 
 const MARKER_DATA = v.strictObject({
-  from: v.optional(day),
+  from: v.optional(from),
   routineId: v.nullish(name),
   routineDate: v.nullish(day),
 });
@@ -98,5 +106,5 @@ export const isValidRecord = (value: unknown): value is StampedRecord => {
   if (!v.is(ENVELOPE, value)) return false;
   const schema = dataSchemaOf.get(value.entity);
   if (!schema || v.is(schema, value.data)) return true;
-  return typeof value.deletedAt === 'number' && v.is(MARKER_DATA, value.data);
+  return typeof value.deletedAt === 'number' && !hasContent(value) && v.is(MARKER_DATA, value.data);
 };

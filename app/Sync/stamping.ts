@@ -2,7 +2,7 @@ import type { Stamp, StampedRecord } from '@Types/records';
 import type { Instant } from '@Types/time';
 
 import { stampOf, valueOf } from './merge';
-import { defaultsOf, withUpdatedAt } from './record';
+import { defaultsOf, LAST_INSTANT, withUpdatedAt } from './record';
 
 /** Who edits, and when. A weak edit loses to any deliberate one made on another device. */
 export interface Pen {
@@ -29,9 +29,17 @@ const groupOf = (entity: string, field: string): string[] =>
   FIELD_GROUPS.get(entity)?.find((group) => group.includes(field)) ?? [field];
 
 export const stampAfter = (oldTime: number, { now, deviceId, weak }: Pen): Stamp => [
-  weak ? oldTime + 1 : Math.max(Math.round(now), oldTime + DELIBERATE_STEP),
+  Math.min(LAST_INSTANT, weak ? oldTime + 1 : Math.max(Math.round(now), oldTime + DELIBERATE_STEP)),
   deviceId.slice(0, 8),
 ];
+
+// Where time can rise no further, a stamp outranks the old one by extending its device part. So
+// whatever stamp a file brings, an edit on top of it wins and is accepted everywhere.
+const stampAbove = (olds: readonly Stamp[], pen: Pen): Stamp => {
+  const [time, device] = stampAfter(Math.max(0, ...olds.map(([oldTime]) => oldTime)), pen);
+  const tied = olds.filter(([oldTime]) => oldTime === time).map(([, oldDevice]) => oldDevice);
+  return [time, (tied.sort().pop() ?? '') + device];
+};
 
 /** Sets the fields and stamps each, with the fields that belong to it. */
 export const stamped = (
@@ -45,7 +53,8 @@ export const stamped = (
 
   for (const field of Object.keys(changes)) {
     const group = groupOf(record.entity, field);
-    const stamp = stampAfter(Math.max(...group.map((one) => stampOf(record, one)?.[0] ?? 0)), pen);
+    const olds = group.map((one) => stampOf(record, one)).filter((old) => old !== undefined);
+    const stamp = stampAbove(olds, pen);
     for (const member of group) {
       next.stamps[member] = stamp;
       // An absent field loses every merge, which would split the group.

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@Constants/durations';
 import { DAYS_DELETED_CONTENT_IS_KEPT } from '@Constants/limits';
-import { travellingForm } from '@Sync/record';
+import { isKnownEntity, travellingForm } from '@Sync/record';
 import type { EntityName } from '@Types/entities';
 import type { LocalRecord, StampedRecord } from '@Types/records';
 import type { Instant } from '@Types/time';
@@ -26,13 +26,16 @@ const keptUntil = ({ deletionSeenAt = 0 }: LocalRecord): Instant => deletionSeen
 /** What can still be restored, latest first. */
 export const recentDeletions = async ({ repository, device }: Planner): Promise<Deletion[]> => {
   const stored = await repository.read({ shelves: repository.shelvesIn('deleted') });
-  const kept = stored.filter((local) => keptUntil(local) > device.clock.now());
+  const kept = stored.filter(
+    (local) => isKnownEntity(local.record.entity) && keptUntil(local) > device.clock.now(),
+  );
   const isGoal = ({ record }: LocalRecord): boolean => record.entity === 'goal';
 
   const deletions = new Map<string, Deletion>();
   for (const local of [...kept.filter(isGoal), ...kept.filter((one) => !isGoal(one))]) {
     const { record } = local;
-    const ofItsGoal = deletions.get(`${String(record.data.goalId)} ${record.deletedAt}`);
+    const { goalId } = record.data;
+    const ofItsGoal = typeof goalId === 'string' && deletions.get(`${goalId} ${record.deletedAt}`);
     if (ofItsGoal) ofItsGoal.alongWith.push(record);
     else {
       const deletion = { record, alongWith: [], keptUntil: keptUntil(local) };

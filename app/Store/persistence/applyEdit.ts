@@ -1,5 +1,5 @@
 import { merge } from '@Sync/merge';
-import { isDeleted, keyOf, travellingForm, WITHDRAWN } from '@Sync/record';
+import { isDeleted, keyOf, travellingForm, WITHDRAWN, withoutStrays } from '@Sync/record';
 import { isValidRecord } from '@Sync/recordSchema';
 import type { Pen } from '@Sync/stamping';
 import type { LocalRecord, StampedRecord } from '@Types/records';
@@ -39,7 +39,7 @@ export const applyEdit = (
       : (stored?.record ?? edit.incoming);
   if (!before) return undefined;
 
-  const changed = edit.change?.(before, pen) ?? before;
+  const changed = withoutStrays(edit.change?.(before, pen) ?? before);
   const record = changed.deletedAt === WITHDRAWN ? travellingForm(changed) : changed;
   const recordChanged = !sameJson(record, stored?.record);
   if (recordChanged && !isValidRecord(record)) throw new Error(`Invalid record ${keyOf(edit)}`);

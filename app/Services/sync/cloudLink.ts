@@ -1,0 +1,136 @@
+// One cloud as one window sees it: when a pass is needed, and connecting and disconnecting.
+import type { Planner } from '@Store/planner';
+import type { PassReport } from '@Sync/pass';
+import type { Cloud } from '@Types/cloud';
+import type { Subscribe } from '@Types/subscription';
+import { createSignal } from '@Utils/signal';
+
+import { guardedFolder } from './guardedFolder';
+import { passSetupFor } from './passSetup';
+import { runReportedPass } from './reportedPass';
+import { createSharedStatus, type SharedStatus } from './sharedStatus';
+
+/**
+ * Why a pass is asked for. `send`: only if changes wait. `look`: also for other devices' changes.
+ * `takeOver`: only if another window closed in the middle of one. `agree`: with the user's word
+ * that the folder is theirs.
+ */
+export type Errand = 'send' | 'look' | 'takeOver' | 'agree';
+
+export interface CloudLink {
+  cloud: Cloud;
+  status: SharedStatus;
+  /** Never rejects: what goes wrong shows in the status. */
+  run(errand: Errand): Promise<void>;
+  /** Reports each pass that this window has run; undefined for one that did not finish. */
+  onPass: Subscribe<PassReport | undefined>;
+  /** `ask` is called at once, while the tap still counts. Resolves before the first pass ends. */
+  connect(ask: () => Promise<boolean>): Promise<void>;
+  disconnect(): Promise<void>;
+  stop(): void;
+}
+
+interface LinkListener {
+  onStatus(): void;
+  /** Awaited when the device knows all that this cloud can tell it. */
+  onCaughtUp(): Promise<void>;
+}
+
+export const createCloudLink = (
+  planner: Planner,
+  cloud: Cloud,
+  listener: LinkListener,
+): CloudLink => {
+  const { device } = planner;
+  const lock = `sync/${cloud.id}`;
+  const setup = passSetupFor(planner, cloud);
+  const passes = createSignal<PassReport | undefined>();
+  let current = new AbortController();
+  let queued: { errands: Set<Errand>; done: Promise<void> } | undefined;
+  let passesWhenAsked = 0;
+  let stopped = false;
+  let questionsOpen = 0;
+
+  const status = createSharedStatus(planner, cloud, () => {
+    if (!status.shown().connected) current.abort();
+    listener.onStatus();
+  });
+
+  const isNeeded = (errands: ReadonlySet<Errand>): boolean => {
+    const note = status.note();
+    // This window holds the lock, so a pass still marked as running was cut off.
+    if (note.running || errands.has('agree')) return true;
+    const lookedSince = note.passes !== passesWhenAsked && !note.hindrance;
+    if (errands.has('look') && !lookedSince) return true;
+    return note.waiting > 0 && (errands.has('send') || errands.has('look'));
+  };
+
+  const attend = async (errands: ReadonlySet<Errand>): Promise<void> => {
+    if (stopped || questionsOpen > 0) return;
+    current = new AbortController();
+    const folder = guardedFolder(cloud.folder, current.signal);
+    await status.reload();
+    if (!status.shown().connected) return;
+    await status.share({ waiting: await setup.ledger.countWaiting() });
+    if (!isNeeded(errands)) return;
+
+    const report = await runReportedPass({ ...setup, folder }, status, errands.has('agree'));
+    passes.emit(report);
+    const { hindrance, lastSyncAt } = status.note();
+    const neverHadAccount = hindrance === 'signedOut' && lastSyncAt === null;
+    if ((report && !hindrance) || neverHadAccount) await listener.onCaughtUp();
+  };
+
+  // Whatever is asked for while a pass is under way shares the one after it.
+  const run: CloudLink['run'] = (errand) => {
+    if (errand === 'look') passesWhenAsked = status.note().passes;
+    if (!queued) {
+      const errands = new Set<Errand>();
+      const leaveQueue = (): void => {
+        if (queued?.errands === errands) queued = undefined;
+      };
+      const turn = device.exclusively(lock, () => {
+        leaveQueue();
+        return attend(errands);
+      });
+      const done = turn.catch(() => {
+        leaveQueue();
+        status.show({ running: false, progress: null, hindrance: 'deviceStorage' });
+      });
+      queued = { errands, done };
+    }
+    queued.errands.add(errand);
+    return queued.done;
+  };
+
+  return {
+    cloud,
+    status,
+    run,
+    onPass: passes.subscribe,
+    connect: async (ask) => {
+      // The answer may be another folder, which no pass begun on the old one may write to.
+      current.abort();
+      questionsOpen++;
+      try {
+        const answer = ask();
+        void device.exclusively(lock, () => Promise.allSettled([answer]));
+        if (await answer) {
+          setup.hints.strange.clear();
+          await status.share({ connected: true, hindrance: null, running: true });
+        }
+      } finally {
+        questionsOpen--;
+        void run('look');
+      }
+    },
+    disconnect: async () => {
+      await status.share({ connected: false, hindrance: null, lastSyncAt: null });
+      await cloud.disconnect();
+    },
+    stop: () => {
+      stopped = true;
+      current.abort();
+    },
+  };
+};

@@ -1,0 +1,33 @@
+import { type PassReport, runPass } from '@Sync/pass';
+import type { PassSetup } from '@Sync/passContext';
+import { CloudError } from '@Utils/cloudError';
+
+import { PassCalledOff } from './guardedFolder';
+import type { SharedStatus, StatusNote } from './sharedStatus';
+
+/** Runs a pass and keeps the status in step with it. Undefined when the pass did not finish. */
+export const runReportedPass = async (
+  setup: PassSetup,
+  status: SharedStatus,
+  agreed: boolean,
+): Promise<PassReport | undefined> => {
+  const onProgress = (done: number, total: number): Promise<void> =>
+    status.share({ progress: total > 1 ? { done, total } : null });
+
+  let report: PassReport | undefined;
+  let outcome: Partial<StatusNote> = {};
+  await status.share({ running: true, progress: null, passes: status.note().passes + 1 });
+  try {
+    report = await runPass({ ...setup, onProgress }, agreed);
+    const { strangerFolder, skippedRecords, needsUpdate } = report;
+    outcome = strangerFolder
+      ? { skippedRecords, needsUpdate, hindrance: 'strangerFolder' }
+      : { skippedRecords, needsUpdate, hindrance: null, lastSyncAt: setup.now() };
+  } catch (error) {
+    if (error instanceof CloudError) outcome = { hindrance: error.fault };
+    else if (!(error instanceof PassCalledOff)) outcome = { hindrance: 'deviceStorage' };
+  }
+  const waiting = await setup.ledger.countWaiting();
+  await status.share({ ...outcome, waiting, running: false, progress: null });
+  return report;
+};

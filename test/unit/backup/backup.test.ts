@@ -1,0 +1,146 @@
+import { DAY_MS, HOUR_MS } from '@Constants/durations';
+import { BACKUP_ERRORS } from '@Constants/strings/backupErrors';
+import { inspectBackup } from '@Services/backup/inspectBackup';
+import { makeBackup } from '@Services/backup/makeBackup';
+import { restoreBackup } from '@Services/backup/restoreBackup';
+import { purgeOldDeletions } from '@Store/actions/deleted';
+import { deleteGoalAndTasks } from '@Store/actions/goals';
+import { deleteTask, editTask, setTaskDone } from '@Store/actions/tasks';
+import { MAX_FILE_BYTES } from '@Sync/changeFile';
+
+import { bytesOf, changeFileOf } from '../../support/memoryCloud';
+import {
+  addRoutine,
+  addTask,
+  openPlanner,
+  taskById,
+  tasksOn,
+  titlesOn,
+} from '../../support/testPlanner';
+import { addManyTasks, contentsOf, twoDevices } from '../../support/twoDevices';
+
+const fileOf = (content) => {
+  const bytes = bytesOf(content);
+  return { size: bytes.length, bytes: async () => bytes };
+};
+
+const backupOf = async (planner) => fileOf((await makeBackup(planner)).parts.join(''));
+
+const restore = async (planner, file, options) => {
+  const preview = await inspectBackup(planner, file);
+  await restoreBackup(planner, preview, options);
+  return preview;
+};
+
+describe('a backup', () => {
+  it('is one change file, named after the day', async () => {
+    const { name, parts } = await makeBackup(await openPlanner());
+    expect(name).toBe('dayrondo-backup_2027-01-08.json');
+    expect(JSON.parse(parts.join(''))).toMatchObject({ version: 1, records: [] });
+  });
+
+  it('takes a long history to an empty device, reporting progress', async () => {
+    const [source, empty] = [await openPlanner(), await openPlanner()];
+    await addManyTasks(source, 2000);
+    const [inspecting, restoring] = [jest.fn(), jest.fn()];
+    const preview = await inspectBackup(empty, await backupOf(source), inspecting);
+    expect([preview.counts.task, preview.counts.goal, preview.added]).toEqual([2000, 1, 2001]);
+    expect(empty.device.mmkv.values.size).toBe(0);
+    await restoreBackup(empty, preview, { onProgress: restoring });
+    expect(await contentsOf(empty)).toBe(await contentsOf(source));
+    expect(inspecting).toHaveBeenLastCalledWith(100, 100);
+    expect(restoring.mock.calls.length).toBeGreaterThan(10);
+  }, 30_000);
+});
+
+describe('restoring', () => {
+  it('keeps later edits, and changes nothing the second time', async () => {
+    const { a, b, task, clock } = await twoDevices();
+    await editTask(a, task, { title: 'Saved', memo: 'Only in the backup' });
+    await addTask(a, 'New');
+    const file = await backupOf(a);
+    clock.advance(HOUR_MS);
+    await editTask(b, task, { title: 'Later' });
+    expect(await restore(b, file)).toMatchObject({
+      added: 1,
+      updated: 1,
+      editedSince: 1,
+      deletedSince: 0,
+    });
+    expect(await tasksOn(b)).toMatchObject([
+      { title: 'Later', memo: 'Only in the backup' },
+      { title: 'New' },
+    ]);
+    b.device.mmkv.beforeWrite = jest.fn();
+    expect(await restore(b, file, { bringBack: true })).toMatchObject({ added: 0, updated: 0 });
+    expect(b.device.mmkv.beforeWrite).not.toHaveBeenCalled();
+  });
+
+  it('erases nothing that is live here, but keeps deletions on an empty device', async () => {
+    const { a, b, sync } = await twoDevices();
+    await addRoutine(a, 'Run');
+    await sync(a, b);
+    for (const task of await tasksOn(a)) await deleteTask(a, task);
+    const [file, empty] = [await backupOf(a), await openPlanner()];
+    await restore(b, file);
+    await restore(empty, file);
+    expect([await titlesOn(b), await titlesOn(empty)]).toEqual([['Read', 'Run'], []]);
+  });
+
+  it.each([2, 40])(
+    'brings back what was deleted %i days ago only when asked, on every device',
+    async (days) => {
+      const { a, b, task, clock, sync } = await twoDevices();
+      await addRoutine(a, 'Run');
+      await setTaskDone(a, task, true);
+      const file = await backupOf(a);
+      await deleteGoalAndTasks(a, a.store.getState().goals[0]);
+      await sync(a, b);
+      clock.advance(days * DAY_MS);
+      await Promise.all([a, b].map(purgeOldDeletions));
+
+      expect(await restore(b, file)).toMatchObject({ deletedSince: 3, added: 0 });
+      expect(await taskById(b, task.id)).toBeNull();
+      await restore(a, file, { bringBack: true });
+      await sync(a, b);
+      const { goals, today } = b.store.getState();
+      expect(goals).toHaveLength(1);
+      expect(await taskById(b, task.id)).toMatchObject({ title: 'Read', done: true });
+      expect([await titlesOn(b, '2027-01-09'), await titlesOn(b, today)]).toEqual([[], ['Run']]);
+    },
+  );
+
+  it('counts an invalid record and restores the rest', async () => {
+    const planner = await openPlanner();
+    const goal = (color) => ({ entity: 'goal', id: color, data: { name: 'Study', color } });
+    const preview = await restore(planner, fileOf(changeFileOf([goal('blue'), goal('plaid')])));
+    expect(preview).toMatchObject({ added: 1, unreadable: 1 });
+    expect(planner.store.getState().goals).toHaveLength(1);
+  });
+});
+
+describe('a file that can’t be restored', () => {
+  const goal = { entity: 'goal', id: 'g', data: { name: 'Study', color: 'blue' } };
+  const whole = JSON.stringify(changeFileOf([goal]));
+
+  it.each([
+    ['foreign', fileOf('Date,Goal,Task\r\n2027-01-08,Study,"Read [1"')],
+    ['foreign', fileOf({ version: 5, tasks: [] })],
+    ['foreign', fileOf([goal])],
+    ['cutShort', fileOf('')],
+    ['cutShort', fileOf(whole.slice(0, -20))],
+    ['damaged', fileOf(whole.replace('"name":', '"name"'))],
+    ['newer', fileOf(changeFileOf([goal], { version: 2 }))],
+    [
+      'tooLarge',
+      { size: MAX_FILE_BYTES + 1, bytes: () => Promise.reject(new Error('Not to be read')) },
+    ],
+  ])('is called %s and changes nothing (%#)', async (fault, file) => {
+    const planner = await openPlanner();
+    await expect(inspectBackup(planner, file)).rejects.toMatchObject({
+      fault,
+      message: BACKUP_ERRORS[fault],
+    });
+    expect(planner.device.mmkv.values.size).toBe(0);
+  });
+});

@@ -1,0 +1,80 @@
+import { goalOf } from '@Rules/goals';
+import { ringsOf } from '@Rules/rings';
+import type { ExportRange } from '@Rules/spreadsheet/exportRange';
+import { SHEET_OPENING, sheetFileName, sheetLines, sheetRowOf } from '@Rules/spreadsheet/taskSheet';
+import { newestFirst } from '@Rules/tasks';
+import { totalSeconds } from '@Rules/timer';
+import { SHELF } from '@Store/persistence/shelves';
+import type { Planner } from '@Store/planner';
+import { findStoredTasks } from '@Store/storedRecords';
+import type { Task } from '@Types/entities';
+import type { Day } from '@Types/time';
+import { daysOfMonth } from '@Utils/days';
+import { inSlices, type ReportProgress } from '@Utils/pacing';
+
+const ROWS_WRITTEN_AT_ONCE = 1000;
+
+export interface ExportChoice {
+  range: ExportRange;
+  withInbox: boolean;
+}
+
+export type ExportResult =
+  { outcome: 'nothingToExport' } | { outcome: 'exported'; fileName: string; rows: number };
+
+const timerSecondsOf = ({ views }: Planner, task: Task): number =>
+  // An untouched routine task has no sessions, and its id is costly to work out.
+  task.routineId && task.editedAt === undefined ? 0 : totalSeconds(views.sessionsOf(task.id) ?? []);
+
+/** Builds the spreadsheet and hands it to the user. Rejects when either step fails. */
+export const exportTasks = async (
+  planner: Planner,
+  { range, withInbox }: ExportChoice,
+  onProgress?: ReportProgress,
+): Promise<ExportResult> => {
+  await planner.read((views) => views.allSessions());
+  const { getState } = planner.store;
+  const parts = [SHEET_OPENING];
+  const daysWritten: Day[] = [];
+  let rows = 0;
+
+  const rowOf = (task: Task): string[] =>
+    sheetRowOf(task, goalOf(getState().goals, task.goalId), timerSecondsOf(planner, task));
+  const write = (tasks: readonly Task[]): Promise<void> => {
+    rows += tasks.length;
+    return inSlices(tasks, ROWS_WRITTEN_AT_ONCE, (some) => parts.push(sheetLines(some.map(rowOf))));
+  };
+
+  const writeDays = async (days: readonly Day[]): Promise<void> => {
+    const lists = await planner.read((views) => {
+      const found = days.map(views.tasksOn);
+      return found.every((tasks) => tasks !== undefined) ? found : undefined;
+    });
+    daysWritten.push(...days.filter((_, index) => lists[index]?.length));
+    const byGoal = lists.flatMap((tasks) => ringsOf(tasks, getState().goals));
+    await write(byGoal.flatMap(({ tasks }) => tasks));
+  };
+
+  const inRange = (day: Day): boolean =>
+    range === 'everything' || (day >= range.first && day <= range.last);
+  const daysByMonth = planner.views
+    .monthsInUse()
+    .map((month) => daysOfMonth(month).filter(inRange))
+    .filter((days) => days.length > 0);
+  await inSlices(daysByMonth, 1, ([days = []]) => writeDays(days), onProgress);
+
+  if (withInbox) {
+    // The Inbox view would leave archived goals out.
+    const undated = await findStoredTasks(planner, [SHELF.inbox], () => true);
+    await write(undated.sort(newestFirst).reverse());
+  }
+  if (rows === 0) return { outcome: 'nothingToExport' };
+
+  const { today } = getState();
+  const fileName =
+    range === 'everything'
+      ? sheetFileName(daysWritten[0] ?? today, daysWritten[daysWritten.length - 1] ?? today)
+      : sheetFileName(range.first, range.last);
+  await planner.device.files.handOver({ name: fileName, type: 'text/csv', parts });
+  return { outcome: 'exported', fileName, rows };
+};

@@ -1,0 +1,65 @@
+import { goalOf } from '@Rules/goals';
+import { claim, createTally, type Tally, type Unmatched } from '@Rules/importing/matching';
+import type { Reading } from '@Rules/importing/reading';
+import { SHELF } from '@Store/persistence/shelves';
+import type { Planner } from '@Store/planner';
+import { findStoredTasks } from '@Store/storedRecords';
+import type { Task } from '@Types/entities';
+import type { Month } from '@Types/time';
+import { monthOf } from '@Utils/days';
+import { forEachPaced } from '@Utils/forEachPaced';
+import { breathe, type ReportProgress } from '@Utils/pacing';
+
+/** Null among the months stands for the Inbox. */
+const tallyLiveRecords = async (
+  planner: Planner,
+  wanted: ReadonlySet<Month | null>,
+  onProgress?: ReportProgress,
+): Promise<Tally> => {
+  const tally = createTally();
+  const nameOf = (goalId: string): string => goalOf(planner.store.getState().goals, goalId).name;
+  const count = ({ goalId, title, date, done }: Task): void =>
+    tally.add({ goalName: nameOf(goalId), title, place: date }, done);
+
+  const inUse = await planner.read((views) => views.monthsInUse());
+  const months = inUse.filter((month) => wanted.has(month));
+  for (const [index, month] of months.entries()) {
+    await forEachPaced(await planner.read((views) => views.tasksIn(month)), count);
+    onProgress?.(index + 1, months.length);
+    await breathe();
+  }
+  if (wanted.has(null)) {
+    // The Inbox view would leave archived goals out.
+    await forEachPaced(await findStoredTasks(planner, [SHELF.inbox], () => true), count);
+  }
+  for (const { goalId, title } of planner.store.getState().routines) {
+    tally.add({ goalName: nameOf(goalId), title, place: 'routine' }, false);
+  }
+  return tally;
+};
+
+/** The rows that the planner already has. Each live task or routine accounts for one row. */
+export const findKnownRows = async (
+  planner: Planner,
+  readings: readonly Reading[],
+  onProgress?: ReportProgress,
+): Promise<Set<Reading>> => {
+  const months = new Set<Month | null>();
+  await forEachPaced(readings, ({ date }) => months.add(date && monthOf(date)));
+  const tally = await tallyLiveRecords(planner, months, onProgress);
+
+  // Done rows pair with done tasks first, so that of two rows alike the right one is added.
+  const known = new Set<Reading>();
+  const waiting: [Reading, Unmatched][] = [];
+  await forEachPaced(readings, (reading) => {
+    const { goalName, title, schedule, date, done } = reading;
+    const alike = tally.find({ goalName, title, place: schedule ? 'routine' : date });
+    if (alike && claim(alike, done)) known.add(reading);
+    else if (alike) waiting.push([reading, alike]);
+  });
+  await forEachPaced(
+    waiting,
+    ([reading, alike]) => claim(alike, !reading.done) && known.add(reading),
+  );
+  return known;
+};

@@ -25,6 +25,7 @@ const DATE_COLUMNS: Record<ImportKind, string[]> = {
   sheet: ['date', 'doneat'],
 };
 
+const YEAR_IN_FRONT = /^\d{4}/;
 const TWO_NUMBERS = /^\D*(\d\d?) ?[-/.] ?(\d\d?)(?!\d)/;
 
 const dayIn = (cell: string, order: DayOrder, today: Day): Day | undefined =>
@@ -34,7 +35,7 @@ const dayIn = (cell: string, order: DayOrder, today: Day): Day | undefined =>
 export const gatherClues = (clues: DayOrderClues, head: TableHead, row: Row, today: Day): void => {
   for (const column of DATE_COLUMNS[head.kind]) {
     const written = cellOf(head, row, column);
-    const numbers = TWO_NUMBERS.exec(plainForm(written));
+    const numbers = !YEAR_IN_FRONT.test(written) && TWO_NUMBERS.exec(plainForm(written));
     if (!numbers) continue;
     const [first, second] = [Number(numbers[1]), Number(numbers[2])];
     const proves = first > 12 ? 'dayFirst' : second > 12 ? 'monthFirst' : undefined;

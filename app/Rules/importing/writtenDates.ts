@@ -15,6 +15,9 @@ export interface WrittenDate {
   offset?: number;
 }
 
+/** What TickTick and the export write, which is nearly every date there is to read. */
+const USUAL = /^\d{4}-\d\d-\d\d(?:[T ](?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d\+0000)?)?$/;
+
 const CLOCK =
   /(?:(오전|오후|午前|午後|上午|下午) ?)?(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)? ?(?:([ap])\.? ?m\.?)? ?(z|utc|gmt)? ?(?:([+-])(\d\d):?(\d\d)?)?$/;
 const AFTERNOON = ['p', '오후', '午後', '下午'];
@@ -88,6 +91,15 @@ const readSerial = (text: string): WrittenDate => {
   return Number.isInteger(days) ? { day } : { day, time: at % DAY_MS };
 };
 
+const readUsual = (cell: string): WrittenDate | undefined => {
+  const day = cell.slice(0, 10);
+  if (!isDay(day)) return undefined;
+  if (cell === day) return { day };
+  const numberAt = (start: number): number => Number(cell.slice(start, start + 2));
+  const time = numberAt(11) * HOUR_MS + numberAt(14) * MINUTE_MS + numberAt(17) * SECOND_MS;
+  return cell.endsWith('+0000') ? { day, time, offset: 0 } : { day, time };
+};
+
 /**
  * `order` decides only where both readings are dates. A date without a year is read only when
  * `today` is given, and takes the nearest year.
@@ -98,6 +110,7 @@ export const readWrittenDate = (
   today?: Day,
 ): WrittenDate | undefined => {
   if (!cell || cell.length > LONGEST_DATE) return undefined;
+  if (USUAL.test(cell)) return readUsual(cell);
   const text = plainForm(cell);
   if (SERIAL.test(text)) return readSerial(text);
 

@@ -1,6 +1,6 @@
 /** In lower case, with full-width characters and odd spaces as their plain forms. */
 export const plainForm = (cell: string): string =>
-  (/[^ -~]/.test(cell) ? cell.normalize('NFKC') : cell).toLowerCase().replace(/\s+/g, ' ');
+  (/[^ -~]| {2}/.test(cell) ? cell.normalize('NFKC').replace(/\s+/g, ' ') : cell).toLowerCase();
 
 const words = (list: string): Set<string> => new Set(list.split(/,\s*/));
 

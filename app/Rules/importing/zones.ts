@@ -8,8 +8,16 @@ import type { WrittenDate } from './writtenDates';
 const WEEK_MS = 7 * DAY_MS;
 const LAST_BELIEVABLE_INSTANT = Date.UTC(3000, 0);
 
-const utcWallTimeAt = (instant: Instant): WallTime =>
-  new Date(instant).toISOString().slice(0, 16) as WallTime;
+const dayAfter = memoize((days: number) => new Date(days * DAY_MS).toISOString().slice(0, 10));
+const timeAfter = memoize((minutes: number) =>
+  new Date(minutes * MINUTE_MS).toISOString().slice(10, 16),
+);
+
+const utcWallTimeAt = (instant: Instant): WallTime => {
+  const days = Math.floor(instant / DAY_MS);
+  const minutes = Math.floor((instant - days * DAY_MS) / MINUTE_MS);
+  return (dayAfter(days) + timeAfter(minutes)) as WallTime;
+};
 
 /** The day and time just as they are written, whatever their zone. */
 export const asWritten = ({ day, time = 0 }: WrittenDate): WallTime =>

@@ -23,16 +23,14 @@ export const readYesOrNo = (cell: string): boolean | undefined => {
 const LONGEST_MINUTES = 1_000_000;
 
 /** The export writes whole minutes, so three digits after a mark are thousands. */
-const GROUPED = /^([1-9]\d{0,2}([,.'’\s])\d{3})(?:(?!\2)[.,](\d+))?$/;
-const PLAIN = /^(\d*)()(?:[.,](\d+(?:e\+?\d+)?))?$/;
+const GROUPED = /^[1-9]\d{0,2}([,.'’ ])\d{3}(?:(?!\1)[.,]\d+)?$/;
+const PLAIN = /^\d*(?:[.,]\d+)?(?:e[+-]?\d+)?$/;
 
 /** Gives seconds. A blank cell is none. Undefined when the cell is not a number of minutes. */
 export const readMinutes = (cell: string): number | undefined => {
   const text = plainForm(cell).replace(/ ?(?:m|mins?|minutes?)$|^[-–]$/, '');
-  const parts = GROUPED.exec(text) ?? PLAIN.exec(text);
-  if (!parts) return undefined;
-  const [, whole = '', , fraction = '0'] = parts;
-  const minutes = Number(`${whole.replace(/\D/, '')}.${fraction}`);
+  const ungrouped = GROUPED.test(text) ? text.replace(/\D/, '') : text;
+  const minutes = PLAIN.test(ungrouped) ? Number(ungrouped.replace(',', '.')) : NaN;
   return minutes < LONGEST_MINUTES ? Math.round(minutes * 60) : undefined;
 };
 

@@ -12,3 +12,9 @@ export const reordered = <Item extends { order: number }>(
     return previous === item.order ? [] : [[item, previous]];
   });
 };
+
+export const withItemMoved = <Item>(items: readonly Item[], from: number, to: number): Item[] => {
+  const moved = [...items];
+  moved.splice(to, 0, ...moved.splice(from, 1));
+  return moved;
+};

@@ -3,6 +3,8 @@ import { remembered } from '@Utils/memoize';
 
 import { goalOf, inGoalOrder } from './goals';
 
+export type Tally = Pick<Ring, 'done' | 'total'>;
+
 export interface GoalTasks extends Ring {
   tasks: Task[];
 }
@@ -20,5 +22,9 @@ export const ringsOf = (tasks: readonly Task[], goals: readonly Goal[]): GoalTas
   return [...rings.values()].sort((a, b) => inGoalOrder(a.goal, b.goal));
 };
 
-export const isClosed = ({ done, total }: Pick<Ring, 'done' | 'total'>): boolean =>
-  total > 0 && done === total;
+export const isClosed = ({ done, total }: Tally): boolean => total > 0 && done === total;
+
+export const sumOfRings = (rings: readonly Tally[]): Tally => ({
+  done: rings.reduce((sum, { done }) => sum + done, 0),
+  total: rings.reduce((sum, { total }) => sum + total, 0),
+});

@@ -1,4 +1,5 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NavigationProp, NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 import type { Day, Month } from './time';
 
@@ -33,3 +34,20 @@ export type StackParams = {
   Widget: undefined;
   NotFound: undefined;
 };
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}
+
+export interface ScreenProps<Name extends keyof StackParams> {
+  route: RouteProp<StackParams, Name>;
+  navigation: NativeStackNavigationProp<StackParams, Name>;
+}
+
+export interface TabProps<Name extends keyof TabParams> {
+  route: RouteProp<TabParams, Name>;
+  navigation: NavigationProp<TabParams & StackParams, Name>;
+}

@@ -19,6 +19,10 @@ export const dayOfMonth = (day: Day): number => Number(day.slice(8));
 
 export const firstDayOf = (month: Month): Day => `${month}-01`;
 
+/** The day to show on turning to a month: today if it is there, or else the first. */
+export const openingDayOf = (month: Month, today: Day): Day =>
+  monthOf(today) === month ? today : firstDayOf(month);
+
 export const addDays = (day: Day, count: number): Day =>
   inUtc(day).add(count, 'days').format('YYYY-MM-DD') as Day;
 

@@ -37,6 +37,8 @@ export interface TaskViews {
   inbox(): readonly Task[] | undefined;
   /** Unfinished tasks dated before today, in no order, without archived goals. */
   pastDue(): readonly Task[] | undefined;
+  /** Whether what has been read so far holds a past-due task. Reads nothing. */
+  hasSeenPastDue(): boolean;
   /** Unfinished tasks dated from this day on, however far ahead, without archived goals. */
   unfinishedFrom(first: Day): readonly Task[] | undefined;
   /** Null when there is no such task, or it is deleted. */
@@ -133,6 +135,8 @@ export const createTaskViews = (sources: ViewSources): TaskViews => {
       const { today } = getState();
       return joined('past due', () => [...storedUnfinished('before', today), ...generatedPast()]);
     },
+    hasSeenPastDue: () =>
+      storedUnfinished('before', getState().today).some((tasks) => tasks.length > 0),
     unfinishedFrom: (first) => {
       const shelves = repository
         .shelvesIn('open')

@@ -1,0 +1,68 @@
+import type { FC } from 'react';
+import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+
+import { FONTS } from '@Constants/theme';
+import { themedStyles } from '@Hooks/themedStyles';
+
+export const MAX_TEXT_SCALE = 2;
+
+/** A browser scales text only when it is sized in rem; phones scale points themselves. */
+export const typeStyle = (points: number, weight: keyof typeof FONTS = 'medium'): TextStyle =>
+  Platform.OS === 'web'
+    ? {
+        fontFamily: `${FONTS[weight]}, system-ui, sans-serif`,
+        fontSize: `${points / 16}rem` as unknown as number,
+      }
+    : { fontFamily: FONTS[weight], fontSize: points };
+
+export const TYPE = StyleSheet.create({
+  title: typeStyle(24),
+  heading: typeStyle(20),
+  strong: typeStyle(17.5, 'bold'),
+  body: typeStyle(16.5),
+  label: typeStyle(15),
+  caption: typeStyle(13.5),
+  tiny: typeStyle(12),
+});
+
+export interface AppTextProps extends TextProps {
+  variant?: keyof typeof TYPE;
+  quiet?: boolean;
+  centered?: boolean;
+  color?: string;
+  headingLevel?: 1 | 2 | 3;
+}
+
+const AppText: FC<AppTextProps> = ({
+  variant = 'body',
+  quiet,
+  centered,
+  color,
+  headingLevel,
+  style,
+  ...props
+}) => {
+  const styles = useStyles();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
+      {...props}
+      style={[
+        TYPE[variant],
+        quiet ? styles.quiet : styles.plain,
+        centered && styles.centered,
+        color !== undefined && { color },
+        style,
+      ]}
+    />
+  );
+};
+
+const useStyles = themedStyles((theme) => ({
+  plain: { color: theme.text },
+  quiet: { color: theme.quiet },
+  centered: { textAlign: 'center' },
+}));
+
+export default AppText;

@@ -1,0 +1,29 @@
+import type { FC, ReactNode } from 'react';
+import { Modal } from 'react-native';
+
+import { useReturnFocus } from '@Hooks/useReturnFocus';
+
+export interface OverlayProps {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** Holds the focus above the app, and closes on Escape or Android's back button. */
+const Overlay: FC<OverlayProps> = ({ title, onClose, children }) => {
+  useReturnFocus();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      {children}
+    </Modal>
+  );
+};
+
+export default Overlay;

@@ -1,0 +1,53 @@
+import type { FC } from 'react';
+import { Platform, View } from 'react-native';
+
+import { FIXED_COLORS, RADIUS } from '@Constants/theme';
+import { themedStyles } from '@Hooks/themedStyles';
+import type { Day } from '@Types/time';
+import { dayOfMonth } from '@Utils/days';
+
+import AppText from '../basics/AppText';
+import { LAYOUT } from '../basics/layoutStyles';
+
+/** A button is "selected" to a phone's screen reader, but can only be "pressed" in a browser. */
+export const chosenDayProps = (chosen: boolean): object => ({
+  [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: chosen,
+});
+
+interface DayNumberProps {
+  day: Day;
+  size: number;
+  chosen?: boolean;
+  isToday?: boolean;
+  quiet?: boolean;
+}
+
+const DayNumber: FC<DayNumberProps> = ({ day, size, chosen, isToday, quiet }) => {
+  const styles = useStyles();
+  return (
+    <View
+      style={[
+        LAYOUT.center,
+        styles.disc,
+        { minWidth: size, minHeight: size },
+        chosen ? styles.chosen : isToday && styles.today,
+      ]}
+    >
+      <AppText
+        variant={size < 28 ? 'caption' : 'body'}
+        quiet={quiet}
+        color={chosen ? FIXED_COLORS.onFill : undefined}
+      >
+        {dayOfMonth(day)}
+      </AppText>
+    </View>
+  );
+};
+
+const useStyles = themedStyles((theme) => ({
+  disc: { borderRadius: RADIUS.pill, overflow: 'hidden' },
+  chosen: { backgroundColor: FIXED_COLORS.selection },
+  today: { borderWidth: 1.5, borderColor: theme.accent.ring },
+}));
+
+export default DayNumber;

@@ -1,0 +1,48 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { RADIUS } from '@Constants/theme';
+import { useToday } from '@Hooks/useToday';
+import { useView } from '@Hooks/useView';
+import type { RingScope } from '@Store/memory/taskViews';
+import type { Day } from '@Types/time';
+import { fullDayName } from '@Utils/dayNames';
+
+import Touchable from '../basics/Touchable';
+import DayNumber, { chosenDayProps } from '../pickers/DayNumber';
+import DayRings from './DayRings';
+import { ringName } from './ringNames';
+
+interface DayCellProps {
+  day: Day;
+  scope: RingScope;
+  chosen: boolean;
+  discSize: number;
+  ringSize: number;
+  onChoose(day: Day): void;
+}
+
+/** A date with its rings, in the week strip or the month. */
+const DayCell = memo(function DayCell(props: DayCellProps) {
+  const { day, scope, chosen, discSize, ringSize, onChoose } = props;
+  const today = useToday();
+  const rings = useView((views) => views.ringsOn(day, scope));
+  return (
+    <Touchable
+      aria-label={[fullDayName(day, today), ...(rings ?? []).map(ringName)].join('; ')}
+      aria-busy={!rings}
+      {...chosenDayProps(chosen)}
+      onPress={() => onChoose(day)}
+      style={styles.cell}
+    >
+      <DayNumber day={day} chosen={chosen} isToday={day === today} size={discSize} />
+      <DayRings key={day} rings={rings ?? []} size={ringSize} />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  cell: { flex: 1, alignItems: 'center', gap: 3, paddingVertical: 3, borderRadius: RADIUS.field },
+});
+
+export default DayCell;

@@ -1,0 +1,53 @@
+import type { FC } from 'react';
+import { View } from 'react-native';
+
+import { RINGS_PER_DATE } from '@Constants/limits';
+import { RADIUS } from '@Constants/theme';
+import { useTheme } from '@Contexts/ThemeProvider';
+import { themedStyles } from '@Hooks/themedStyles';
+import type { Ring } from '@Types/entities';
+
+import AppText, { typeStyle } from '../basics/AppText';
+import { ringName } from './ringNames';
+import RingStack from './RingStack';
+
+interface DayRingsProps {
+  rings: readonly Ring[];
+  size: number;
+}
+
+/** A day's first four rings, and "+n" for the goals beyond them. */
+const DayRings: FC<DayRingsProps> = ({ rings, size }) => {
+  const styles = useStyles();
+  const { goals } = useTheme();
+  if (rings.length === 0) return <View style={{ width: size, height: size }} />;
+
+  const drawn = rings.slice(0, RINGS_PER_DATE).map(({ goal, done, total }) => ({
+    key: goal.id,
+    tone: goals[goal.color],
+    fraction: done / total,
+  }));
+  const more = rings.length - drawn.length;
+  return (
+    <View role="img" aria-label={rings.map(ringName).join('; ')}>
+      <RingStack rings={drawn} size={size} stroke={size * 0.078} />
+      {more > 0 && <AppText style={styles.more}>{`+${more}`}</AppText>}
+    </View>
+  );
+};
+
+const useStyles = themedStyles((theme) => ({
+  more: {
+    ...typeStyle(10, 'bold'),
+    position: 'absolute',
+    right: -5,
+    bottom: -2,
+    paddingHorizontal: 3,
+    borderRadius: RADIUS.field,
+    overflow: 'hidden',
+    color: theme.background,
+    backgroundColor: theme.text,
+  },
+}));
+
+export default DayRings;

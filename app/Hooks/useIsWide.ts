@@ -1,0 +1,17 @@
+import { Dimensions, Platform, useWindowDimensions } from 'react-native';
+
+import { SIZE } from '@Constants/theme';
+
+const SMALLEST_TABLET = 600;
+
+const screen = Dimensions.get('screen');
+
+/** Browsers and tablets. A phone keeps its own layout and native transitions however it is held. */
+export const CAN_BE_WIDE =
+  Platform.OS === 'web' || Math.min(screen.width, screen.height) >= SMALLEST_TABLET;
+
+export const useIsWide = (): boolean => useWindowDimensions().width >= SIZE.wideFrom && CAN_BE_WIDE;
+
+/** The width of the detail pane, and of the side column whose place it takes. */
+export const usePaneWidth = (): number =>
+  Math.round(Math.min(440, Math.max(320, useWindowDimensions().width * 0.28)));

@@ -1,0 +1,83 @@
+import { type KeyboardEvent, useRef, useState } from 'react';
+import { type GestureResponderEvent, Platform, type PressableProps } from 'react-native';
+
+interface CellRow {
+  count: number;
+  initial: number;
+  /** The cell at a point measured from the target's top left corner. */
+  cellAt(x: number, y: number): number;
+  /** What a screen reader says of a cell. */
+  describe(cell: number): string;
+  onOpen(cell: number): void;
+}
+
+interface NearestCell {
+  /** The cell that the pointer or the keyboard is on, if either is. */
+  pointed: number | null;
+  /** For one `Touchable` whose children take no pointer events. */
+  props: Omit<PressableProps, 'style' | 'children' | 'onPress'> & { onPress(): void };
+}
+
+const KEY_STEPS: Record<string, number> = {
+  ArrowLeft: -1,
+  ArrowRight: 1,
+  Home: -Infinity,
+  End: Infinity,
+};
+
+/** Makes many cells too small to tap into one target: a tap opens the nearest, and arrow keys step. */
+export const useNearestCell = ({
+  count,
+  initial,
+  cellAt,
+  describe,
+  onOpen,
+}: CellRow): NearestCell => {
+  const [cell, setCell] = useState(initial);
+  const [isActive, setIsActive] = useState(false);
+  // A quick tap presses before the state that its touch has set is rendered.
+  const latest = useRef(initial);
+
+  const point = (index: number): void => {
+    if (!Number.isNaN(index))
+      setCell((latest.current = Math.max(0, Math.min(count - 1, Math.floor(index)))));
+  };
+  const open = (): void => onOpen(latest.current);
+
+  const browserProps = {
+    onPointerMove: ({ nativeEvent }: { nativeEvent: { offsetX: number; offsetY: number } }) =>
+      point(cellAt(nativeEvent.offsetX, nativeEvent.offsetY)),
+    onKeyDown: (event: KeyboardEvent) => {
+      const step = KEY_STEPS[event.key];
+      if (step === undefined && event.key !== ' ') return;
+      event.preventDefault();
+      if (step === undefined) open();
+      else point(latest.current + step);
+    },
+  };
+
+  return {
+    pointed: isActive ? cell : null,
+    props: {
+      role: 'slider',
+      'aria-valuemin': 1,
+      'aria-valuemax': count,
+      'aria-valuenow': cell + 1,
+      'aria-valuetext': describe(cell),
+      accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }],
+      onAccessibilityAction: ({ nativeEvent: { actionName } }) =>
+        actionName === 'activate' ? open() : point(cell + (actionName === 'increment' ? 1 : -1)),
+      onPress: open,
+      onHoverIn: () => setIsActive(true),
+      onHoverOut: () => setIsActive(false),
+      onFocus: () => setIsActive(true),
+      onBlur: () => setIsActive(false),
+      ...(Platform.OS === 'web'
+        ? { ...browserProps, onPointerDown: browserProps.onPointerMove }
+        : {
+            onPressIn: ({ nativeEvent }: GestureResponderEvent) =>
+              point(cellAt(nativeEvent.locationX, nativeEvent.locationY)),
+          }),
+    },
+  };
+};

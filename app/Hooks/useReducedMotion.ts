@@ -1,0 +1,11 @@
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+
+const useMotion = create<{ reduced: boolean }>((set) => {
+  const follow = (reduced: boolean): void => set({ reduced });
+  void AccessibilityInfo.isReduceMotionEnabled().then(follow);
+  AccessibilityInfo.addEventListener('reduceMotionChanged', follow);
+  return { reduced: false };
+});
+
+export const useReducedMotion = (): boolean => useMotion((motion) => motion.reduced);

@@ -1,0 +1,59 @@
+// How the app answers an action: a toast, a way to undo it, or word that it was not saved.
+import { createStore } from 'zustand/vanilla';
+
+import { COMMON } from '@Constants/strings/common';
+import { TROUBLE } from '@Constants/strings/trouble';
+import type { Undo } from '@Store/edits';
+import { NewerStoreError } from '@Store/persistence/rows';
+
+const UNDO_STEPS_KEPT = 20;
+
+export interface Toast {
+  id: number;
+  message: string;
+  isProblem?: boolean;
+  action?: { label: string; run(): unknown };
+}
+
+export const toastStore = createStore<{ toast: Toast | null }>(() => ({ toast: null }));
+
+let toastsShown = 0;
+let undoSteps: Undo[] = [];
+
+export const showToast = (toast: Omit<Toast, 'id'>): void =>
+  toastStore.setState({ toast: { ...toast, id: ++toastsShown } });
+
+export const hideToast = (): void => toastStore.setState({ toast: null });
+
+/** Runs a write, and tells the user if it fails. True when it was saved. */
+export const attempt = async (write: () => Promise<unknown>): Promise<boolean> => {
+  try {
+    await write();
+    return true;
+  } catch (error) {
+    const message = error instanceof NewerStoreError ? TROUBLE.newer.title : COMMON.notSaved;
+    showToast({ message, isProblem: true });
+    return false;
+  }
+};
+
+const takeBack = async (undo: Undo): Promise<void> => {
+  if (!undoSteps.includes(undo)) return;
+  undoSteps = undoSteps.filter((step) => step !== undo);
+  hideToast();
+  if (await attempt(undo)) showToast({ message: COMMON.undone });
+  else undoSteps.push(undo);
+};
+
+export const undoLast = async (): Promise<void> => {
+  const last = undoSteps[undoSteps.length - 1];
+  if (last) await takeBack(last);
+};
+
+export const offerUndo = (message: string, undo: Undo): void => {
+  undoSteps = [...undoSteps, undo].slice(-UNDO_STEPS_KEPT);
+  showToast({ message, action: { label: COMMON.undo, run: () => takeBack(undo) } });
+};
+
+export const attemptWithUndo = (message: string, write: () => Promise<Undo>): Promise<boolean> =>
+  attempt(async () => offerUndo(message, await write()));

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FC, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCREEN_NAMES } from '@Constants/strings/common';
+import { SIZE } from '@Constants/theme';
+import { useIsPaneOpen } from '@Contexts/PaneContext';
+import { themedStyles } from '@Hooks/themedStyles';
+import { useIsWide, usePaneWidth } from '@Hooks/useIsWide';
+
+import AppText from '../basics/AppText';
+import IconButton from '../basics/IconButton';
+import { LAYOUT } from '../basics/layoutStyles';
+import HeaderBar from './HeaderBar';
+import { useTabContent } from './tabMeasures';
+import ThemeSwitch from './ThemeSwitch';
+import TimerBar from './TimerBar';
+import { useColumn } from './useColumn';
+
+interface TabScreenProps {
+  title: string;
+  /** A side column for wide windows. A task's detail pane takes its place while open. */
+  aside?: ReactNode;
+  /** Uses all of a wide window's width. */
+  fullWidth?: boolean;
+  /** The child is a list that scrolls itself; give its content `useTabContent()`. */
+  holdsList?: boolean;
+  children: ReactNode;
+}
+
+const TabScreen: FC<TabScreenProps> = ({ title, aside, fullWidth, holdsList, children }) => {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isWide = useIsWide();
+  const isPaneOpen = useIsPaneOpen();
+  const paneWidth = usePaneWidth();
+  const content = useTabContent();
+  const column = useColumn();
+  const { top } = useSafeAreaInsets();
+  const width = isWide && fullWidth && styles.fullWidth;
+
+  return (
+    <View style={[styles.screen, { paddingTop: top }]}>
+      <View style={[LAYOUT.fill, isWide && styles.wideMain]}>
+        {isWide ? (
+          <AppText headingLevel={1} style={styles.spokenOnly}>
+            {title}
+          </AppText>
+        ) : (
+          <HeaderBar
+            title={title}
+            sideButtons={2}
+            left={
+              <>
+                <IconButton
+                  boxed
+                  icon="settings-outline"
+                  label={SCREEN_NAMES.settings}
+                  onPress={() => navigation.navigate('Settings')}
+                />
+                <IconButton
+                  boxed
+                  icon="search"
+                  label={SCREEN_NAMES.search}
+                  onPress={() => navigation.navigate('Search')}
+                />
+              </>
+            }
+            right={<ThemeSwitch />}
+          />
+        )}
+        <View style={[column, width]}>
+          <TimerBar />
+        </View>
+        {holdsList ? (
+          children
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[content, width]}>
+            {children}
+          </ScrollView>
+        )}
+      </View>
+      {isWide && aside && (
+        <View style={[styles.aside, { width: paneWidth }, isPaneOpen && LAYOUT.hidden]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.asideContent}
+          >
+            {aside}
+          </ScrollView>
+        </View>
+      )}
+    </View>
+  );
+};
+
+const useStyles = themedStyles((theme) => ({
+  screen: { flex: 1, flexDirection: 'row' },
+  wideMain: { paddingTop: 18 },
+  fullWidth: { maxWidth: SIZE.fullColumn },
+  spokenOnly: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
+  aside: { borderLeftWidth: 1, borderLeftColor: theme.line },
+  asideContent: { flexGrow: 1, gap: SIZE.gap, paddingHorizontal: 20, paddingVertical: 18 },
+}));
+
+export default TabScreen;

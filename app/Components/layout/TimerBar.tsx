@@ -1,0 +1,4 @@
+// PENDING
+const TimerBar = (): null => null;
+
+export default TimerBar;

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SIZE } from '@Constants/theme';
+import { ToneProvider } from '@Contexts/ToneProvider';
+import { useGoal } from '@Hooks/useGoals';
+import type { Task } from '@Types/entities';
+
+import Touchable from '../basics/Touchable';
+import TaskCheckBox from './TaskCheckBox';
+import TaskFacts from './TaskFacts';
+import { openTaskMenu } from './TaskMenuHost';
+import TaskTitle from './TaskTitle';
+import TimerTotal from './TimerTotal';
+
+interface TaskRowProps {
+  task: Task;
+  /** A line under the title, such as the task's goal or date. */
+  caption?: ReactNode;
+  /** A button at the end of the row. */
+  action?: ReactNode;
+}
+
+const TaskRow = memo(function TaskRow({ task, caption, action }: TaskRowProps) {
+  const navigation = useNavigation();
+  const openMenu = (event: { preventDefault(): void }): void => {
+    event.preventDefault();
+    openTaskMenu(task);
+  };
+  return (
+    <ToneProvider color={useGoal(task.goalId).color}>
+      <View style={styles.row}>
+        <TaskCheckBox task={task} />
+        <Touchable
+          onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
+          onLongPress={openMenu}
+          {...{ onContextMenu: openMenu }}
+          style={styles.body}
+        >
+          <View style={styles.words}>
+            <TaskTitle task={task} />
+            {caption}
+          </View>
+          <TaskFacts task={task} />
+          <TimerTotal taskId={task.id} />
+        </Touchable>
+        {action}
+      </View>
+    </ToneProvider>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: SIZE.gap,
+    minHeight: SIZE.target,
+    paddingLeft: 2,
+    paddingRight: 10,
+    paddingVertical: 5,
+    borderRadius: RADIUS.field,
+  },
+  words: { flexGrow: 1, flexShrink: 1 },
+});
+
+export default TaskRow;

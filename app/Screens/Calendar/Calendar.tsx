@@ -1,4 +1,79 @@
-// PENDING
-const Calendar = (): null => null;
+import { type FC, useCallback } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import AppText from '@Components/basics/AppText';
+import Segments from '@Components/basics/Segments';
+import { SwipeArea } from '@Components/gestures/deferredGestures';
+import { useTabWidth } from '@Components/layout/tabMeasures';
+import TabScreen from '@Components/layout/TabScreen';
+import MonthSelector from '@Components/pickers/MonthSelector';
+import RingMonth from '@Components/rings/RingMonth';
+import DayTasks from '@Components/tasks/DayTasks';
+import { CALENDAR } from '@Constants/strings/calendar';
+import { SCREEN_NAMES } from '@Constants/strings/common';
+import { useIsWide } from '@Hooks/useIsWide';
+import { useNeighbouringMonths } from '@Hooks/useNeighbouringMonths';
+import { useToday } from '@Hooks/useToday';
+import type { TabProps } from '@Types/navigation';
+import type { Day, Month } from '@Types/time';
+import { fullDayName } from '@Utils/dayNames';
+import { addMonths, monthOf, openingDayOf } from '@Utils/days';
+
+import SuperCalendar from './Components/SuperCalendar';
+import { useCalendarStyles } from './styles';
+
+const VIEWS = [
+  { value: 'month', label: CALENDAR.month },
+  { value: 'super', label: CALENDAR.superCalendar },
+] as const;
+
+const Calendar: FC<TabProps<'Calendar'>> = ({ route, navigation }) => {
+  const styles = useCalendarStyles();
+  const today = useToday();
+  const isWide = useIsWide();
+  const { day = today, view = 'month' } = route.params ?? {};
+  const month = monthOf(day);
+  const isSuper = view === 'super';
+  const width = useTabWidth({ hasAside: !isSuper });
+  const ringSize = Math.floor(Math.min(0.8 * (width / 7), 0.09 * useWindowDimensions().height, 88));
+  useNeighbouringMonths(month);
+
+  const chooseDay = useCallback(
+    (choice: Day) => navigation.setParams({ day: choice === today ? undefined : choice }),
+    [navigation, today],
+  );
+  const showMonth = (choice: Month): void => chooseDay(openingDayOf(choice, today));
+
+  const chosenDay = !isSuper && (
+    <>
+      <AppText variant="heading" headingLevel={2} style={styles.dayName}>
+        {fullDayName(day, today)}
+      </AppText>
+      <DayTasks day={day} scope="history" />
+    </>
+  );
+
+  return (
+    <TabScreen fullWidth title={SCREEN_NAMES.calendar} aside={chosenDay}>
+      <MonthSelector month={month} onChange={showMonth} />
+      <Segments
+        label={CALENDAR.view}
+        options={VIEWS}
+        value={isSuper ? 'super' : 'month'}
+        onChange={(choice) =>
+          navigation.setParams({ view: choice === 'super' ? choice : undefined })
+        }
+      />
+      <SwipeArea onSwipe={(direction) => showMonth(addMonths(month, direction))}>
+        {isSuper ? (
+          <SuperCalendar month={month} width={width} />
+        ) : (
+          <RingMonth day={day} scope="history" ringSize={ringSize} onChoose={chooseDay} />
+        )}
+      </SwipeArea>
+      {!isWide && chosenDay}
+    </TabScreen>
+  );
+};
 
 export default Calendar;

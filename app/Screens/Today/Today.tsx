@@ -1,4 +1,51 @@
-// PENDING
-const Today = (): null => null;
+import { type FC, useCallback } from 'react';
+
+import NoGoalsYet from '@Components/layout/NoGoalsYet';
+import TabScreen from '@Components/layout/TabScreen';
+import DayTasks from '@Components/tasks/DayTasks';
+import { APP_NAME } from '@Constants/strings/common';
+import { usePlannerState } from '@Hooks/usePlannerState';
+import { useToday } from '@Hooks/useToday';
+import { useView } from '@Hooks/useView';
+import type { TabProps } from '@Types/navigation';
+import type { Day } from '@Types/time';
+
+import DayHeading from './Components/DayHeading';
+import DaySummary from './Components/DaySummary';
+import PastDueCard from './Components/PastDueCard';
+import PinnedDDays from './Components/PinnedDDays';
+import ReconnectNotice from './Components/ReconnectNotice';
+import WeekStrip from './Components/WeekStrip';
+
+const Today: FC<TabProps<'Today'>> = ({ route, navigation }) => {
+  const today = useToday();
+  const day = route.params?.day ?? today;
+  const hasGoals = usePlannerState((state) => state.goals.length > 0);
+  const hasTasks = useView((views) => Boolean(views.tasksOn(day)?.length));
+  const hasBegun = hasGoals || hasTasks;
+
+  // Today is kept as "no day", so that the screen follows the clock past midnight.
+  const showDay = useCallback(
+    (choice: Day) => navigation.setParams({ day: choice === today ? undefined : choice }),
+    [navigation, today],
+  );
+
+  return (
+    <TabScreen title={APP_NAME} aside={hasBegun && <DaySummary day={day} onChoose={showDay} />}>
+      <ReconnectNotice />
+      <PinnedDDays />
+      {hasBegun ? (
+        <>
+          <DayHeading day={day} onChoose={showDay} />
+          <WeekStrip day={day} onChoose={showDay} />
+          <PastDueCard day={day} />
+          <DayTasks day={day} scope="active" />
+        </>
+      ) : (
+        <NoGoalsYet />
+      )}
+    </TabScreen>
+  );
+};
 
 export default Today;

@@ -1,4 +1,4 @@
 // PENDING
-const SessionList = (_props: { task: object; goal: object }): null => null;
+const SessionList = (_props: { task: object }): null => null;
 
 export default SessionList;

@@ -1,4 +1,0 @@
-// PENDING
-const NotFound = (): null => null;
-
-export default NotFound;

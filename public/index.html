@@ -1,0 +1,49 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="theme-color" content="#303334" />
+    <title>Dayrondo</title>
+    <link rel="icon" href="/icons/favicon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icons/maskable-512.png" />
+    <style>
+      html {
+        background: #303334;
+        color-scheme: dark;
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      #splash {
+        position: fixed;
+        inset: 0;
+        background: url('/icons/emblem.svg') center / 132px no-repeat;
+      }
+      * {
+        scrollbar-width: thin;
+      }
+      :where(:focus-visible) {
+        outline: 2px solid light-dark(#405df0, #9db0ff);
+        outline-offset: -2px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Dayrondo needs JavaScript.</noscript>
+    <div id="root"></div>
+    <div id="splash"></div>
+  </body>
+</html>

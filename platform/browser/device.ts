@@ -12,8 +12,8 @@ import { createBrowserNotifier } from './notifier';
 import { createBrowserShell } from './shell';
 import { createBrowserWidgetHost } from './widgetHost';
 
-export const createBrowserDevice = (): Device => ({
-  storage: createIndexedDbStorage('dayrondo'),
+export const createBrowserDevice = (databaseName = 'dayrondo'): Device => ({
+  storage: createIndexedDbStorage(databaseName),
   clock: systemClock,
   lifecycle,
   exclusively: (lock, work) => navigator.locks.request(lock, work),

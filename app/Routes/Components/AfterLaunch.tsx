@@ -1,0 +1,57 @@
+import { type FC, useEffect } from 'react';
+
+import { ToastBanner } from '@Components/overlays/ToastHost';
+import { TaskMenu } from '@Components/tasks/TaskMenuHost';
+import { usePlanner } from '@Contexts/PlannerProvider';
+import { breathe } from '@Utils/pacing';
+
+import { useReminderTaps } from '../hooks/useReminderTaps';
+import { navigationRef, startNewTask } from '../moves';
+import { SCREENS } from '../screens';
+import { TAB_SCREENS } from '../Tabs';
+import LongSessionWatch from './LongSessionWatch';
+
+/** Long enough for Today to be painted, short enough that nobody has tapped yet. */
+const SETTLING_MS = 100;
+
+const LIKELY_NEXT = [
+  TAB_SCREENS.Calendar,
+  SCREENS.TaskEditor.component,
+  TAB_SCREENS.Stats,
+  TAB_SCREENS.Inbox,
+  SCREENS.TaskDetail.component,
+  ToastBanner,
+  TaskMenu,
+];
+
+const preloadLikelyNext = async (): Promise<void> => {
+  // A chunk that fails here is fetched again, with a message, when it is really wanted.
+  for (const part of LIKELY_NEXT) await Promise.allSettled([part.preload(), breathe()]);
+};
+
+const openTask = (taskId: string): void => navigationRef.navigate('TaskDetail', { taskId });
+
+/** All that can wait until the first screen is on show. */
+const AfterLaunch: FC = () => {
+  const planner = usePlanner();
+  useReminderTaps(openTask);
+  useEffect(() => planner.device.shell.onNewTaskShortcut?.(startNewTask), [planner]);
+
+  useEffect(() => {
+    let services: Promise<() => void> | undefined;
+    const timer = setTimeout(() => {
+      services = import('@Services/startServices').then(({ startServices }) =>
+        startServices(planner),
+      );
+      void preloadLikelyNext();
+    }, SETTLING_MS);
+    return () => {
+      clearTimeout(timer);
+      void services?.then((stop) => stop());
+    };
+  }, [planner]);
+
+  return <LongSessionWatch />;
+};
+
+export default AfterLaunch;

@@ -1,0 +1,43 @@
+import type { FC } from 'react';
+import { Platform } from 'react-native';
+
+import AppText from '@Components/basics/AppText';
+import Icon from '@Components/basics/Icon';
+import Touchable from '@Components/basics/Touchable';
+import type { SIDEBAR_PAGES, TABS } from '@Constants/destinations';
+import { FIXED_COLORS } from '@Constants/theme';
+import { useTheme } from '@Contexts/ThemeProvider';
+
+import { useRouteStyles } from '../styles';
+
+interface DestinationProps {
+  icon: (typeof TABS | typeof SIDEBAR_PAGES)[number]['icon'];
+  label: string;
+  isCurrent: boolean;
+  /** In the bottom bar rather than the sidebar. */
+  inBar?: boolean;
+  onPress(): void;
+}
+
+const Destination: FC<DestinationProps> = ({ icon, label, isCurrent, inBar, onPress }) => {
+  const styles = useRouteStyles();
+  const { text } = useTheme();
+  const restingColor = inBar ? FIXED_COLORS.tabQuiet : text;
+  const color = isCurrent ? FIXED_COLORS.onFill : restingColor;
+  return (
+    <Touchable
+      {...(Platform.OS === 'web'
+        ? { role: 'link', 'aria-current': isCurrent && 'page' }
+        : { role: 'tab', 'aria-selected': isCurrent })}
+      onPress={onPress}
+      style={inBar ? styles.barItem : [styles.sidebarItem, isCurrent && styles.currentSidebarItem]}
+    >
+      <Icon name={isCurrent ? icon : `${icon}-outline`} size={inBar ? 23 : 20} color={color} />
+      <AppText variant={inBar ? 'tiny' : 'body'} color={color}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+};
+
+export default Destination;

@@ -1,0 +1,4 @@
+// PENDING
+const LongSessionWatch = (): null => null;
+
+export default LongSessionWatch;

@@ -1,0 +1,57 @@
+import type { FC, ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+
+import { LAYOUT } from '@Components/basics/layoutStyles';
+import { useDialogStyles } from '@Components/overlays/DialogCard';
+import Scrim from '@Components/overlays/Scrim';
+import { type Frame, FrameContext } from '@Contexts/PaneContext';
+import { usePaneWidth } from '@Hooks/useIsWide';
+import { useReturnFocus } from '@Hooks/useReturnFocus';
+
+import { navigationRef } from '../moves';
+import { useRouteStyles } from '../styles';
+
+const ROLES = { page: 'main', pane: 'complementary', dialog: 'dialog' } as const;
+
+/** Takes what lies under a dialog out of reach of the keyboard and of screen readers. */
+export const coveredProps = (isCovered: boolean): object => ({
+  inert: isCovered,
+  'aria-hidden': isCovered,
+});
+
+interface SceneProps {
+  title: string | undefined;
+  frame: Frame;
+  isShown: boolean;
+  isCovered: boolean;
+  children: ReactNode;
+}
+
+const Scene: FC<SceneProps> = ({ title, frame, isShown, isCovered, children }) => {
+  const styles = useRouteStyles();
+  const dialogStyles = useDialogStyles();
+  const width = usePaneWidth();
+  const isDialog = frame === 'dialog';
+  useReturnFocus();
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={isDialog}
+      {...coveredProps(isCovered)}
+      style={[styles[frame], frame === 'pane' && { width }, !isShown && LAYOUT.hidden]}
+    >
+      {isDialog && <Scrim onPress={navigationRef.goBack} />}
+      <View
+        role={ROLES[frame]}
+        aria-label={title}
+        aria-modal={isDialog || undefined}
+        style={isDialog ? [dialogStyles.card, styles.dialogCard] : LAYOUT.fill}
+      >
+        <FrameContext value={frame}>{children}</FrameContext>
+      </View>
+    </KeyboardAvoidingView>
+  );
+};
+
+export default Scene;

@@ -1,0 +1,80 @@
+import type { NavigationState } from '@react-navigation/native';
+import type { FC } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import AppText from '@Components/basics/AppText';
+import Button from '@Components/basics/Button';
+import { LAYOUT } from '@Components/basics/layoutStyles';
+import ThemeSwitch from '@Components/layout/ThemeSwitch';
+import Emblem from '@Components/rings/Emblem';
+import { SIDEBAR_PAGES, TABS } from '@Constants/destinations';
+import { APP_NAME, SCREEN_NAMES } from '@Constants/strings/common';
+
+import { goToPage, goToTab, startNewTask } from '../moves';
+import { useRouteStyles } from '../styles';
+import Destination from './Destination';
+import { coveredProps } from './Scene';
+import SidebarSyncStatus from './SidebarSyncStatus';
+
+interface SidebarProps {
+  state: NavigationState;
+  isCovered: boolean;
+}
+
+const placeOf = ({ routes }: NavigationState): string => {
+  const page = routes
+    .filter((route) => SIDEBAR_PAGES.some(({ name }) => name === route.name))
+    .pop();
+  const tabs = routes[0]?.state;
+  return page?.name ?? tabs?.routes[tabs.index ?? 0]?.name ?? 'Today';
+};
+
+const Sidebar: FC<SidebarProps> = ({ state, isCovered }) => {
+  const styles = useRouteStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const place = placeOf(state);
+  return (
+    <View
+      role="navigation"
+      {...coveredProps(isCovered)}
+      style={[styles.sidebar, { paddingTop: top, paddingBottom: bottom }]}
+    >
+      <ScrollView contentContainerStyle={styles.sidebarContent}>
+        <View style={[LAYOUT.row, styles.brand]}>
+          <Emblem size={30} />
+          <AppText variant="title">{APP_NAME}</AppText>
+        </View>
+        <Button
+          icon="add"
+          label={SCREEN_NAMES.newTask}
+          onPress={startNewTask}
+          style={styles.newTask}
+        />
+        {TABS.map((tab) => (
+          <Destination
+            key={tab.name}
+            {...tab}
+            isCurrent={tab.name === place}
+            onPress={() => goToTab(tab.name)}
+          />
+        ))}
+        <View style={styles.sidebarBreak} />
+        {SIDEBAR_PAGES.map((page) => (
+          <Destination
+            key={page.name}
+            {...page}
+            isCurrent={page.name === place}
+            onPress={() => goToPage(page.name)}
+          />
+        ))}
+        <View style={styles.sidebarFoot}>
+          <ThemeSwitch />
+        </View>
+        <SidebarSyncStatus />
+      </ScrollView>
+    </View>
+  );
+};
+
+export default Sidebar;

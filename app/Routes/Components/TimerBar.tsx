@@ -1,4 +1,0 @@
-// PENDING
-const TimerBar = (): null => null;
-
-export default TimerBar;

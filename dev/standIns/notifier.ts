@@ -1,2 +1,2 @@
 // PENDING
-export const createStandInNotifier = (): object => ({});
+export const createStandInNotifier = (_parts?: object): object => ({});

@@ -1,2 +1,2 @@
 // PENDING
-export const createStandInWidgetHost = (): object => ({});
+export const createStandInWidgetHost = (_parts?: object): object => ({});

@@ -1,0 +1,21 @@
+import type { Device } from '@Types/device';
+
+import { createBrowserDevice } from '../platform/browser/device';
+import { databaseName } from './identity';
+import { createStandInAiReport } from './standIns/aiReport';
+import { createMovableClock } from './standIns/clock';
+import { createStandInClouds } from './standIns/clouds';
+import { createStandInNotifier } from './standIns/notifier';
+import { createStandInWidgetHost } from './standIns/widgetHost';
+
+const clock = createMovableClock();
+
+/** The browser, with a stand-in for each part that needs an account, a permission or a phone. */
+export const devDevice = {
+  ...createBrowserDevice(databaseName),
+  clock,
+  notifier: createStandInNotifier({ clock, memory: sessionStorage }),
+  aiReport: createStandInAiReport(),
+  clouds: createStandInClouds(),
+  widget: createStandInWidgetHost({ memory: sessionStorage }),
+} satisfies Device;

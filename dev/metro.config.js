@@ -1,0 +1,14 @@
+const { cpSync } = require('node:fs');
+const { dirname, join } = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const root = dirname(__dirname);
+
+// Expo serves the page and its icons only from a folder inside the project it runs.
+cpSync(join(root, 'public'), join(__dirname, 'public'), { recursive: true });
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [root];
+
+module.exports = config;

@@ -48,14 +48,18 @@ export const createTestLifecycle = () => {
   };
 };
 
-export const createTestDevice = ({ mmkv = createMemoryMmkv(), ...parts } = {}) => ({
+export const createTestDevice = ({
+  mmkv = createMemoryMmkv(),
+  clock = createTestClock(),
+  ...parts
+} = {}) => ({
   mmkv,
   storage: createMmkvStorage(mmkv),
-  clock: createTestClock(),
+  clock,
   lifecycle: createTestLifecycle(),
   exclusively: createLocks(),
   newId: randomUUID,
-  notifier: createStandInNotifier(),
+  notifier: createStandInNotifier({ clock }),
   aiReport: createStandInAiReport(),
   files: createTestFiles(),
   clouds: [],

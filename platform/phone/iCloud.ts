@@ -1,0 +1,99 @@
+import {
+  CloudStorage,
+  CloudStorageError,
+  CloudStorageErrorCode as Code,
+  CloudStorageProvider,
+  CloudStorageScope,
+} from 'react-native-cloud-storage';
+
+import { SECOND_MS } from '@Constants/durations';
+import type { CloudFault, CloudFolder } from '@Types/cloud';
+import { CloudError } from '@Utils/cloudError';
+import { createSignal } from '@Utils/signal';
+
+import { readUploadState } from '../../modules/icloud-uploads/uploadState';
+import { aroundCalls } from '../aroundCalls';
+import { placeholderFor, realNames } from '../iCloudPlaceholders';
+import type { CloudAccess } from '../lazyCloud';
+
+const ROOT = '/';
+/** The library can't tell when a download ends, so sync is asked to look again after this long. */
+const DOWNLOAD_TIME_MS = 5 * SECOND_MS;
+const NOT_HERE = [Code.FILE_NOT_FOUND, Code.READ_ERROR, Code.FILE_NOT_DOWNLOADABLE];
+
+const hasCode = (error: unknown, codes: Code[]): boolean =>
+  error instanceof CloudStorageError && codes.includes(error.code);
+
+export const createICloudAccess = (): CloudAccess => {
+  const storage = new CloudStorage(CloudStorageProvider.ICloud, {
+    scope: CloudStorageScope.Documents,
+  });
+  const accessChanges = createSignal();
+  storage.subscribeToCloudAvailability(() => accessChanges.emit());
+
+  const awaited = new Set<string>();
+  let lookAgain: ReturnType<typeof setTimeout> | undefined;
+
+  const startDownload = async (name: string): Promise<void> => {
+    // Which spelling works depends on the system. If neither does, the next read asks again.
+    await Promise.allSettled([name, placeholderFor(name)].map((path) => storage.triggerSync(path)));
+    if (awaited.has(name)) return;
+    awaited.add(name);
+    clearTimeout(lookAgain);
+    lookAgain = setTimeout(() => accessChanges.emit(), DOWNLOAD_TIME_MS);
+  };
+
+  /** A new container may have no Documents folder yet. */
+  const inFolder = <Result>(work: () => Promise<Result>): Promise<Result> =>
+    work().catch(async (error: unknown) => {
+      if (hasCode(error, [Code.NETWORK_ERROR])) throw error;
+      await storage.mkdir(ROOT);
+      return work();
+    });
+
+  const folder: CloudFolder = {
+    list: async () => realNames(await inFolder(() => storage.readdir(ROOT))),
+    read: async (name) => {
+      try {
+        return new TextEncoder().encode(await storage.readFile(name));
+      } catch (error) {
+        if (!hasCode(error, NOT_HERE)) throw error;
+        await startDownload(name);
+        return null;
+      }
+    },
+    write: async (name, bytes) => {
+      // A full account still takes writes on the device, which would pass for being synced.
+      if ((await readUploadState()) === 'full') throw new CloudError('full');
+      await inFolder(() => storage.writeFile(name, new TextDecoder().decode(bytes)));
+    },
+    remove: async (name) => {
+      // The file that replaces this one may not have left the device.
+      if ((await readUploadState()) !== 'uploaded') return;
+      for (const path of [name, placeholderFor(name)]) {
+        await storage.unlink(path).catch(async (error: unknown) => {
+          if (await storage.exists(path)) throw error;
+        });
+      }
+    },
+  };
+
+  const faultOf = async (error: unknown): Promise<CloudFault> => {
+    const signedIn = await storage.isCloudAvailable().catch(() => true);
+    if (!signedIn || hasCode(error, [Code.DIRECTORY_NOT_FOUND])) return 'signedOut';
+    return hasCode(error, [Code.WRITE_ERROR, Code.DELETE_ERROR]) ? 'refused' : 'unreachable';
+  };
+
+  // The account belongs to the system, so there is nothing here to sign in to or out of.
+  return {
+    folder: aroundCalls(folder, (run) =>
+      run().catch(async (error: unknown) => {
+        throw error instanceof CloudError ? error : new CloudError(await faultOf(error), error);
+      }),
+    ),
+    connect: async () => true,
+    reconnect: async () => true,
+    disconnect: async () => clearTimeout(lookAgain),
+    onAccessChange: accessChanges.subscribe,
+  };
+};

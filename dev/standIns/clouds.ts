@@ -11,7 +11,7 @@ const ACCOUNT_KEY = 'dayrondo-dev-cloud-account';
 const SLOW_CALL_MS = 3 * SECOND_MS;
 
 interface StandInOptions {
-  device: string;
+  device?: string;
   /** Left out, it is the browser profile's own. */
   account?: string | null;
 }
@@ -37,7 +37,10 @@ const withSwitches = (device: string, folder: CloudFolder): CloudFolder =>
     return result;
   });
 
-export const createStandInClouds = ({ device, account }: StandInOptions): Cloud[] => {
+export const createStandInClouds = ({
+  device = 'first',
+  account,
+}: StandInOptions = {}): Cloud[] => {
   const signIn = async (): Promise<boolean> => {
     setCloudSwitches(device, { signedOut: false });
     return true;

@@ -1,2 +1,8 @@
-// PENDING
-export const useReminderTaps = (_openTask: (taskId: string) => void): void => undefined;
+import { useEffect } from 'react';
+
+import { usePlanner } from '@Contexts/PlannerProvider';
+
+export const useReminderTaps = (openTask: (taskId: string) => void): void => {
+  const { notifier } = usePlanner().device;
+  useEffect(() => notifier.onTap(openTask), [notifier, openTask]);
+};

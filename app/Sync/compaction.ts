@@ -11,17 +11,27 @@ const OUTDATED_RECORDS_STAY_MS = DAYS_DELETED_CONTENT_IS_KEPT * DAY_MS;
 const filesRead = ({ cursor }: Pass): [name: string, note: FileNote][] =>
   Object.entries(cursor.files).filter(([, { readAt, newer }]) => readAt !== undefined && !newer);
 
-/** Records settle in a new home only when a file is read, so an idle pass has nothing to count. */
+/**
+ * Counting all of history is slow, so it is done once a day. In between, files are counted when
+ * new ones have been read, and only if those may have emptied them. A count that is out of date is
+ * too high, which delays tidying and risks nothing.
+ */
 export const takeCensus = async (pass: Pass): Promise<void> => {
+  const { cursor, ledger, limits } = pass;
   const files = filesRead(pass);
-  if (files.every(([, note]) => note.residents !== undefined)) return;
-  const lived = files.filter(([, note]) => note.residents !== 0);
-  const counts = await pass.ledger.countResidents(lived.map(([name]) => name));
-  lived.forEach(([, note], index) => {
-    note.residents = counts[index];
+  const uncounted = files.filter(([, note]) => note.residents === undefined);
+  const isFull = waitIsOver(cursor.countedAt, DAY_MS, pass.now());
+  if (!isFull && uncounted.length === 0) return;
+
+  const arrived = uncounted.reduce((sum, [, { records }]) => sum + records, 0);
+  const largest = isFull ? Infinity : arrived + limits.recordsPerFile / 10;
+  const due = files.filter(([, { residents }]) => residents !== 0 && (residents ?? 0) <= largest);
+  for (const [name, note] of due) {
+    note.residents = await ledger.countResidents(name);
     if (note.residents === 0) note.emptySince = pass.now();
-  });
-  await pass.ledger.saveCursor(pass.cursor);
+  }
+  if (isFull) cursor.countedAt = pass.now();
+  await ledger.saveCursor(cursor);
 };
 
 export const compact = async (pass: Pass): Promise<void> => {

@@ -24,6 +24,7 @@ const CURSOR = v.object({
   files: v.record(v.string(), FILE_NOTE),
   /** Whether a file has ever been read from this cloud. */
   hasSynced: v.boolean(),
+  countedAt: v.optional(v.number()),
   compactedAt: v.optional(v.number()),
   /** How many records the store had set aside when the folder was last read in full. */
   setAside: v.number(),

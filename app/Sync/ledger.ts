@@ -21,7 +21,7 @@ export interface Ledger {
   countWaiting(): Promise<number>;
   /** Goals and routines come first. */
   visitWaiting(visit: VisitRecords): Promise<void>;
-  countResidents(files: readonly string[]): Promise<number[]>;
+  countResidents(file: string): Promise<number>;
   visitResidents(files: readonly string[], visit: VisitRecords): Promise<void>;
   knowsAnyOf(records: readonly StampedRecord[]): Promise<boolean>;
   /** Whether any record has ever had a home in another cloud. */

@@ -81,7 +81,7 @@ export const createStoreLedger = (planner: Planner, cloudId: string): Ledger => 
     evict: (files) => evictFrom(homeShelves(files)),
     countWaiting: async () => sumOf(await storage.countShelves(await sentShelves('waiting'))),
     visitWaiting: async (visit) => visitShelves(await sentShelves('waiting'), visit),
-    countResidents: (files) => storage.countShelves(homeShelves(files)),
+    countResidents: async (file) => sumOf(await storage.countShelves(homeShelves([file]))),
     visitResidents: (files, visit) => visitShelves(homeShelves(files), visit),
     knowsAnyOf: async (records) => {
       for (const [index, slice] of chunksOf(records, RECORDS_PER_COMMIT).entries()) {

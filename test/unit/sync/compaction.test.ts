@@ -52,6 +52,14 @@ describe('compaction', () => {
     expect(folder.files.has(settled)).toBe(true);
   });
 
+  it('does not count the records of full files after a small change', async () => {
+    const story = await twoDevices({ limits: { recordsPerFile: 2, unsettledFiles: 100 } });
+    const [full] = story.folder.files.keys();
+    const counts = jest.spyOn(story.a.device.storage, 'countShelves');
+    await addFiles(story, 1);
+    expect(counts.mock.calls.join()).not.toContain(full);
+  });
+
   it('clears outdated records out of the folder after 30 days', async () => {
     const { a, task, clock, folder, sync } = await twoDevices();
     await editTask(a, task, { title: 'Renamed' });

@@ -24,6 +24,8 @@ export interface CloudLink {
   run(errand: Errand): Promise<void>;
   /** Reports each pass that this window has run; undefined for one that did not finish. */
   onPass: Subscribe<PassReport | undefined>;
+  /** Ends the pass under way. One that began on one folder must never go on in another. */
+  callOff(): void;
   /** `ask` is called at once, while the tap still counts. Resolves before the first pass ends. */
   connect(ask: () => Promise<boolean>): Promise<void>;
   disconnect(): Promise<void>;
@@ -60,7 +62,7 @@ export const createCloudLink = (
     const note = status.note();
     // This window holds the lock, so a pass still marked as running was cut off.
     if (note.running || errands.has('agree')) return true;
-    const lookedSince = note.passes !== passesWhenAsked && !note.hindrance;
+    const lookedSince = note.passes > passesWhenAsked && !note.hindrance;
     if (errands.has('look') && !lookedSince) return true;
     return note.waiting > 0 && (errands.has('send') || errands.has('look'));
   };
@@ -108,8 +110,9 @@ export const createCloudLink = (
     status,
     run,
     onPass: passes.subscribe,
+    callOff: () => current.abort(),
     connect: async (ask) => {
-      // The answer may be another folder, which no pass begun on the old one may write to.
+      // The answer may be another folder, so no window runs a pass until it is known.
       current.abort();
       questionsOpen++;
       try {

@@ -16,7 +16,8 @@ export const runReportedPass = async (
 
   let report: PassReport | undefined;
   let outcome: Partial<StatusNote> = {};
-  await status.share({ running: true, progress: null, passes: status.note().passes + 1 });
+  const { passes } = status.note();
+  await status.share({ running: true, progress: null, passes: passes + 1 });
   try {
     report = await runPass({ ...setup, onProgress }, agreed);
     const { strangerFolder, skippedRecords, needsUpdate } = report;
@@ -24,8 +25,9 @@ export const runReportedPass = async (
       ? { skippedRecords, needsUpdate, hindrance: 'strangerFolder' }
       : { skippedRecords, needsUpdate, hindrance: null, lastSyncAt: setup.now() };
   } catch (error) {
-    if (error instanceof CloudError) outcome = { hindrance: error.fault };
-    else if (!(error instanceof PassCalledOff)) outcome = { hindrance: 'deviceStorage' };
+    // A pass that was called off does not count, so whoever asked for one still gets it.
+    if (error instanceof PassCalledOff) outcome = { passes };
+    else outcome = { hindrance: error instanceof CloudError ? error.fault : 'deviceStorage' };
   }
   const waiting = await setup.ledger.countWaiting();
   await status.share({ ...outcome, waiting, running: false, progress: null });

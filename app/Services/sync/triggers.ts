@@ -58,7 +58,10 @@ export const startTriggers = (planner: Planner, link: CloudLink): Unsubscribe =>
     lifecycle.onOnline(look),
     lifecycle.onBackground(() => ask('send')),
     clock.onMinute(poll),
-    link.cloud.onAccessChange?.(look),
+    link.cloud.onAccessChange?.(() => {
+      link.callOff();
+      look();
+    }),
     planner.store.subscribe((state, before) => {
       if (state.setAside > before.setAside && !status.note().running) askAfter(DEBOUNCE_MS, 'look');
     }),

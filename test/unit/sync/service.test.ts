@@ -213,6 +213,25 @@ describe('connecting', () => {
     expect(folder.texts().join()).toContain('Read');
   });
 
+  it('writes nothing to another account that is signed in during a pass', async () => {
+    const access = createSignal();
+    const { planner, folder, controls, status } = await launchWith({
+      onAccessChange: access.subscribe,
+    });
+    await addTask(planner, 'Read');
+    await controls.syncNow();
+    await addTask(planner, 'Private');
+    const oldListing = [...folder.files.keys()];
+    jest.spyOn(folder, 'list').mockImplementationOnce(async () => {
+      folder.files = new Map();
+      access.emit();
+      return oldListing;
+    });
+    await wait(DEBOUNCE_MS);
+    expect(status().hindrance).toBe('strangerFolder');
+    expect(folder.files.size).toBe(0);
+  });
+
   it('keeps every record through a disconnect and a restart, and sends none', async () => {
     const app = await launchWith({ disconnect: jest.fn() });
     await addTask(app.planner, 'Sent');

@@ -1,0 +1,62 @@
+import type { FC } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '@Components/basics/AppText';
+import { LAYOUT } from '@Components/basics/layoutStyles';
+import Touchable from '@Components/basics/Touchable';
+import { ROUTINES } from '@Constants/strings/routines';
+import { RADIUS, SIZE } from '@Constants/theme';
+import { useTheme } from '@Contexts/ThemeProvider';
+import { useTone } from '@Contexts/ToneProvider';
+import { usePlannerState } from '@Hooks/usePlannerState';
+import { useTextWidth } from '@Hooks/useTextWidth';
+import type { Weekday } from '@Types/time';
+import { namedWeekdays } from '@Utils/weekdayNames';
+
+interface WeekdayBoxesProps {
+  value: readonly Weekday[];
+  onChange(weekdays: Weekday[]): void;
+}
+
+const WIDEST_BOX = 72;
+
+const WeekdayBoxes: FC<WeekdayBoxesProps> = ({ value, onChange }) => {
+  const { card } = useTheme();
+  const tone = useTone();
+  const weekStart = usePlannerState((state) => state.settings.weekStart);
+  const width = { flexBasis: useTextWidth(SIZE.target), maxWidth: useTextWidth(WIDEST_BOX) };
+  return (
+    <View role="group" aria-label={ROUTINES.repeats.weekdays} style={styles.week}>
+      {namedWeekdays(weekStart).map(({ weekday, short, full }) => {
+        const checked = value.includes(weekday);
+        const others = value.filter((other) => other !== weekday);
+        return (
+          <Touchable
+            key={weekday}
+            role="checkbox"
+            aria-label={full}
+            aria-checked={checked}
+            onPress={() => onChange(checked ? others : [...others, weekday].sort())}
+            style={[
+              LAYOUT.center,
+              styles.box,
+              width,
+              { backgroundColor: checked ? tone.fill : card },
+            ]}
+          >
+            <AppText variant="label" color={checked ? tone.onFill : undefined}>
+              {short}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  week: { flexDirection: 'row', flexWrap: 'wrap', gap: 5 },
+  box: { flexGrow: 1, minHeight: 48, borderRadius: RADIUS.field },
+});
+
+export default WeekdayBoxes;

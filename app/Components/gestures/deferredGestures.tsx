@@ -1,7 +1,9 @@
 import type { FC, PropsWithChildren } from 'react';
+import { Text } from 'react-native';
 
 import { deferred } from '../basics/deferred';
 import type * as GestureParts from './gestureParts';
+import type { RollingDigitsProps } from './RollingDigits';
 
 type Parts = typeof GestureParts;
 
@@ -13,6 +15,13 @@ const part =
 
 const Unwrapped: FC<PropsWithChildren> = ({ children }) => children;
 
+const StillDigits: FC<RollingDigitsProps> = ({ digits, style }) => (
+  <Text allowFontScaling={false} style={style}>
+    {digits}
+  </Text>
+);
+
+export const RollingDigits = deferred<RollingDigitsProps>(part('RollingDigits'), StillDigits);
 export const SheetCard = deferred(part('SheetCard'));
 export const SortableList = deferred(part('SortableList'));
 export const SwipeArea = deferred(part('SwipeArea'), Unwrapped);

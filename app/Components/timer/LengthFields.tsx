@@ -1,0 +1,44 @@
+import type { FC } from 'react';
+import type { Control } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { SESSIONS } from '@Constants/strings/sessions';
+import { useTextWidth } from '@Hooks/useTextWidth';
+
+import { LAYOUT } from '../basics/layoutStyles';
+import TextField from '../forms/TextField';
+import { checkAmount, type SessionValues } from './sessionValues';
+
+const UNITS = ['hours', 'minutes', 'seconds'] as const;
+
+interface LengthFieldsProps {
+  control: Control<SessionValues>;
+  autoFocus?: boolean;
+  onSubmit(): void;
+}
+
+const LengthFields: FC<LengthFieldsProps> = ({ control, autoFocus, onSubmit }) => {
+  const width = useTextWidth(72);
+  return (
+    <View style={LAYOUT.wrap}>
+      {UNITS.map((unit) => (
+        <View key={unit} style={[styles.unit, { width }]}>
+          <TextField
+            selectTextOnFocus
+            inputMode="numeric"
+            control={control}
+            name={unit}
+            label={SESSIONS.units[unit]}
+            rules={{ validate: checkAmount }}
+            autoFocus={autoFocus && unit === 'hours'}
+            onSubmitEditing={onSubmit}
+          />
+        </View>
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ unit: { flexGrow: 1 } });
+
+export default LengthFields;

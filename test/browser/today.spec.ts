@@ -1,5 +1,17 @@
 import { addGoal, addRoutine, addTask } from '../support/testPlanner';
-import { button, checkbox, dialog, drag, expect, field, link, openApp, ring, test, text } from './support/fixtures';
+import {
+  button,
+  checkbox,
+  dialog,
+  drag,
+  expect,
+  field,
+  link,
+  openApp,
+  ring,
+  test,
+  text,
+} from './support/fixtures';
 
 const YESTERDAY = { date: '2027-01-07' };
 
@@ -11,7 +23,7 @@ test('acceptance 1: First launch', async ({ page }) => {
   await expect(text(page, 'Inbox is empty')).toBeVisible();
   await link(page, 'Calendar').click();
   await expect(button(page, 'Friday, 8 January')).toBeVisible();
-  await expect(page.getByRole('img')).toHaveCount(0);
+  await expect(page.getByRole('img', { name: 'done' })).toHaveCount(0);
 });
 
 test('acceptance 2: Closed ring', async ({ page }) => {

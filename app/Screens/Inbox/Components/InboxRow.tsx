@@ -33,9 +33,9 @@ const InboxRow = memo(function InboxRow({ task }: InboxRowProps) {
       leading={{
         label: TASK_MENU.setDate,
         icon: 'calendar-outline',
-        onPress: () => openTaskMenu(task, 'date'),
+        onSwipe: () => openTaskMenu(task, 'date'),
       }}
-      trailing={{ label: COMMON.delete, icon: 'trash-outline', onPress: remove }}
+      trailing={{ label: COMMON.delete, icon: 'trash-outline', onSwipe: remove }}
     >
       <View style={styles.backing}>
         <Card tint={goal.color} style={styles.card}>

@@ -40,7 +40,12 @@ export default defineConfig({
   webServer: APP_URL
     ? []
     : [
-        { command: `npm start -- --port ${builtPort} --quiet`, port: builtPort, timeout: 400_000 },
+        {
+          command: 'npm start',
+          env: { PORT: String(builtPort) },
+          port: builtPort,
+          timeout: 400_000,
+        },
         { command: `npm run dev -- --port ${devPort}`, port: devPort, timeout: 120_000 },
       ],
 });

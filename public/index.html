@@ -10,6 +10,7 @@
     <title>Dayrondo</title>
     <link rel="icon" href="/icons/favicon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icons/maskable-512.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <style>
       html {
         background: #303334;

@@ -6,6 +6,7 @@ import { attempt } from '@Services/feedback';
 
 import { useBusy } from './useBusy';
 import { useGoBack } from './useGoBack';
+import { useHoldOpen } from './useHoldOpen';
 
 export interface EditorControls {
   isSaving: boolean;
@@ -37,7 +38,9 @@ export const useEditor = <Values extends FieldValues>(
   const [isLeaving, setIsLeaving] = useState(false);
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(form.formState.isDirty && !isLeaving, ({ data }) => setHeldAction(data.action));
+  const hasChanges = form.formState.isDirty && !isLeaving;
+  useHoldOpen(hasChanges);
+  usePreventRemove(hasChanges, ({ data }) => setHeldAction(data.action));
 
   // An effect, so that the guard above has been lifted by the time the screen is left.
   useEffect(() => {

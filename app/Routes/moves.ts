@@ -3,7 +3,7 @@ import { CommonActions, createNavigationContainerRef } from '@react-navigation/n
 
 import type { SIDEBAR_PAGES } from '@Constants/destinations';
 import type { StackParams, TabParams } from '@Types/navigation';
-import type { Day } from '@Types/time';
+import type { Day, Month } from '@Types/time';
 
 export const navigationRef = createNavigationContainerRef<StackParams>();
 
@@ -25,11 +25,23 @@ export const goToPage = (name: (typeof SIDEBAR_PAGES)[number]['name']): void => 
   );
 };
 
-/** A new task starts from the day and goal on show, and has no date when begun from the Inbox. */
-export const startNewTask = (): void => {
+export interface ListOnShow {
+  name: string;
+  key?: string;
+  params?: { day?: Day; month?: Month; goalId?: string };
+}
+
+/** The screen in front, looking past a task's detail to the list that it was opened from. */
+export const listOnShow = (): ListOnShow | undefined => {
   const routes = navigationRef.getRootState()?.routes ?? [];
   const list = routes.filter(({ name }) => name !== 'TaskDetail').pop();
-  const shown = list?.state?.routes[list.state.index ?? 0] ?? list;
-  const { day, goalId } = (shown?.params ?? {}) as { day?: Day; goalId?: string };
-  navigationRef.navigate('TaskEditor', { day: shown?.name === 'Inbox' ? 'inbox' : day, goalId });
+  return list?.state?.routes[list.state.index ?? 0] ?? list;
+};
+
+/** A new task starts from the day and goal on show, and has no date when begun from the Inbox. */
+export const startNewTask = (): void => {
+  const { name, params } = listOnShow() ?? {};
+  if (name === 'TaskEditor') return;
+  const day = name === 'Inbox' ? 'inbox' : params?.day;
+  navigationRef.navigate('TaskEditor', { day, goalId: params?.goalId });
 };

@@ -3,6 +3,7 @@ import { themedStyles } from '@Hooks/themedStyles';
 
 export const useRouteStyles = themedStyles((theme) => ({
   window: { flex: 1, flexDirection: 'row', overflow: 'hidden', backgroundColor: theme.background },
+  scene: { outlineWidth: 0 },
   page: { flex: 1 },
   pane: { borderLeftWidth: 1, borderLeftColor: theme.line },
   dialog: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
@@ -28,6 +29,15 @@ export const useRouteStyles = themedStyles((theme) => ({
   currentSidebarItem: { backgroundColor: FIXED_COLORS.selection },
   sidebarBreak: { height: 24 },
   sidebarFoot: { marginTop: 'auto', paddingTop: 16, paddingLeft: 3, alignItems: 'flex-start' },
+
+  shortcut: { gap: 4, minHeight: 32 },
+  keyCap: {
+    minWidth: 28,
+    paddingHorizontal: 8,
+    paddingVertical: 5,
+    borderRadius: 7,
+    backgroundColor: theme.card,
+  },
 
   tabs: { flex: 1, overflow: 'hidden' },
   barItem: {

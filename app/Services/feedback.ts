@@ -12,6 +12,8 @@ export interface Toast {
   id: number;
   message: string;
   isProblem?: boolean;
+  /** Stays until it is dismissed or another takes its place. */
+  stays?: boolean;
   action?: { label: string; run(): unknown };
 }
 

@@ -1,5 +1,6 @@
 import type { AiReport } from './aiReport';
 import type { Cloud } from './cloud';
+import type { Desk } from './desk';
 import type { FileExchange } from './fileExchange';
 import type { Notifier } from './notifier';
 import type { Shell } from './shell';
@@ -37,4 +38,5 @@ export interface Device {
   clouds: Cloud[];
   widget: WidgetHost;
   shell: Shell;
+  desk?: Desk;
 }

@@ -6,6 +6,7 @@ import { lifecycle } from '../lifecycle';
 import { systemClock } from '../systemClock';
 import { createBrowserAiReport } from './aiReport';
 import { createBrowserClouds } from './clouds';
+import { createDesk } from './desk';
 import { createBrowserFileExchange } from './fileExchange';
 import { createIndexedDbStorage } from './indexedDbStorage';
 import { createBrowserNotifier } from './notifier';
@@ -24,4 +25,5 @@ export const createBrowserDevice = (databaseName = 'dayrondo'): Device => ({
   clouds: createBrowserClouds(),
   widget: createBrowserWidgetHost(),
   shell: createBrowserShell(),
+  desk: createDesk(),
 });

@@ -8,7 +8,7 @@ import Card from './Card';
 import Icon from './Icon';
 import { LAYOUT } from './layoutStyles';
 
-interface NoticeProps {
+export interface NoticeProps {
   message: string;
   isProblem?: boolean;
   /** What the user can do about it. */

@@ -2,6 +2,7 @@ import type { FC, ReactNode } from 'react';
 
 import { COMMON, FORMS } from '@Constants/strings/common';
 import type { EditorControls } from '@Hooks/useEditor';
+import { useEnterToSave } from '@Hooks/useEnterToSave';
 import type { GoalColor } from '@Types/entities';
 
 import Button from '../basics/Button';
@@ -17,28 +18,31 @@ interface EditorScreenProps {
   children: ReactNode;
 }
 
-const EditorScreen: FC<EditorScreenProps> = ({ editor, beside, children, ...screen }) => (
-  <StackScreen
-    {...screen}
-    footer={
-      <>
-        {beside}
-        <Button grow label={COMMON.save} onPress={editor.submit} isBusy={editor.isSaving} />
-      </>
-    }
-  >
-    {children}
-    {editor.discardQuestion && (
-      <Confirmation
-        title={FORMS.discardTitle}
-        body={FORMS.discardBody}
-        confirmLabel={FORMS.discard}
-        cancelLabel={FORMS.keepEditing}
-        onConfirm={editor.discardQuestion.discard}
-        onCancel={editor.discardQuestion.keepEditing}
-      />
-    )}
-  </StackScreen>
-);
+const EditorScreen: FC<EditorScreenProps> = ({ editor, beside, children, ...screen }) => {
+  useEnterToSave(editor.submit);
+  return (
+    <StackScreen
+      {...screen}
+      footer={
+        <>
+          {beside}
+          <Button grow label={COMMON.save} onPress={editor.submit} isBusy={editor.isSaving} />
+        </>
+      }
+    >
+      {children}
+      {editor.discardQuestion && (
+        <Confirmation
+          title={FORMS.discardTitle}
+          body={FORMS.discardBody}
+          confirmLabel={FORMS.discard}
+          cancelLabel={FORMS.keepEditing}
+          onConfirm={editor.discardQuestion.discard}
+          onCancel={editor.discardQuestion.keepEditing}
+        />
+      )}
+    </StackScreen>
+  );
+};
 
 export default EditorScreen;

@@ -1,4 +1,5 @@
-import type { FC, ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type FC, type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,6 +18,8 @@ import { useColumn } from './useColumn';
 
 interface StackScreenProps {
   title: string;
+  /** The browser tab's title, where the header's would not do. */
+  pageTitle?: string;
   /** The goal's colour, which the title and the controls then take. */
   color?: GoalColor;
   /** An icon button at the right of the header. */
@@ -31,6 +34,7 @@ interface StackScreenProps {
 /** Any screen that opens over the tabs. */
 const StackScreen: FC<StackScreenProps> = ({
   title,
+  pageTitle = title,
   color,
   action,
   footer,
@@ -43,6 +47,9 @@ const StackScreen: FC<StackScreenProps> = ({
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   const { top, bottom } = frame === 'dialog' ? { top: 0, bottom: 0 } : insets;
+
+  const navigation = useNavigation();
+  useEffect(() => navigation.setOptions({ title: pageTitle }), [navigation, pageTitle]);
 
   const leave =
     frame === 'page' ? (

@@ -1,4 +1,4 @@
-import type { FC, ReactNode } from 'react';
+import { type FC, type ReactNode, useEffect } from 'react';
 import { Modal } from 'react-native';
 
 import { useReturnFocus } from '@Hooks/useReturnFocus';
@@ -9,9 +9,17 @@ export interface OverlayProps {
   children: ReactNode;
 }
 
+let overlaysOpen = 0;
+
+export const isOverlayOpen = (): boolean => overlaysOpen > 0;
+
 /** Holds the focus above the app, and closes on Escape or Android's back button. */
 const Overlay: FC<OverlayProps> = ({ title, onClose, children }) => {
   useReturnFocus();
+  useEffect(() => {
+    overlaysOpen += 1;
+    return () => void (overlaysOpen -= 1);
+  }, []);
   return (
     <Modal
       transparent

@@ -62,6 +62,7 @@ const ToastBanner: FC<ToastBannerProps> = ({ toast }) => {
       <FlashMessage
         ref={banner}
         canRegisterAsDefault={false}
+        autoHide={!toast.stays}
         animated={!useReducedMotion()}
         duration={toast.action || toast.isProblem ? DECISION_MS : GLANCE_MS}
         MessageComponent={ToastCard}

@@ -9,6 +9,7 @@ import { useReminderTaps } from '../hooks/useReminderTaps';
 import { navigationRef, startNewTask } from '../moves';
 import { SCREENS } from '../screens';
 import { TAB_SCREENS } from '../Tabs';
+import DeskSupport from './DeskSupport';
 import LongSessionWatch from './LongSessionWatch';
 
 /** Long enough for Today to be painted, short enough that nobody has tapped yet. */
@@ -51,7 +52,12 @@ const AfterLaunch: FC = () => {
     };
   }, [planner]);
 
-  return <LongSessionWatch />;
+  return (
+    <>
+      <LongSessionWatch />
+      <DeskSupport />
+    </>
+  );
 };
 
 export default AfterLaunch;

@@ -41,6 +41,7 @@ const PanedStack: FC<PanedStackProps> = ({ state, descriptors }) => {
             key={key}
             title={descriptors[key]?.options.title}
             frame={frames[index] ?? 'page'}
+            isFirst={index === 0}
             isShown={index === page || index === state.index || (hasPane && index === pane)}
             isCovered={hasDialog && index !== state.index}
           >

@@ -1,4 +1,4 @@
-import type { FC, ReactNode } from 'react';
+import { type FC, type ReactNode, useRef } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 
 import { LAYOUT } from '@Components/basics/layoutStyles';
@@ -22,17 +22,19 @@ export const coveredProps = (isCovered: boolean): object => ({
 interface SceneProps {
   title: string | undefined;
   frame: Frame;
+  isFirst: boolean;
   isShown: boolean;
   isCovered: boolean;
   children: ReactNode;
 }
 
-const Scene: FC<SceneProps> = ({ title, frame, isShown, isCovered, children }) => {
+const Scene: FC<SceneProps> = ({ title, frame, isFirst, isShown, isCovered, children }) => {
   const styles = useRouteStyles();
   const dialogStyles = useDialogStyles();
   const width = usePaneWidth();
   const isDialog = frame === 'dialog';
-  useReturnFocus();
+  const scene = useRef<View>(null);
+  useReturnFocus(isFirst ? undefined : scene);
 
   return (
     <KeyboardAvoidingView
@@ -43,10 +45,12 @@ const Scene: FC<SceneProps> = ({ title, frame, isShown, isCovered, children }) =
     >
       {isDialog && <Scrim onPress={navigationRef.goBack} />}
       <View
+        ref={scene}
+        tabIndex={-1}
         role={ROLES[frame]}
         aria-label={title}
         aria-modal={isDialog || undefined}
-        style={isDialog ? [dialogStyles.card, styles.dialogCard] : LAYOUT.fill}
+        style={[styles.scene, isDialog ? [dialogStyles.card, styles.dialogCard] : LAYOUT.fill]}
       >
         <FrameContext value={frame}>{children}</FrameContext>
       </View>

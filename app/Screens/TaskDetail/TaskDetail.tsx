@@ -59,6 +59,7 @@ const TaskDetail: FC<ScreenProps<'TaskDetail'>> = ({ route, navigation }) => {
     <StackScreen
       key={taskId}
       title={goal.name}
+      pageTitle={task.title}
       color={goal.color}
       action={<IconButton icon="create-outline" label={SCREEN_NAMES.editTask} onPress={edit} />}
       footer={

@@ -1,5 +1,3 @@
-import './chronoLocales';
-
 import Papa from 'papaparse';
 
 import { PIECE_BYTES } from '@Rules/importing/table';

@@ -1,5 +1,3 @@
-import './chronoLocales';
-
 import { ADJUSTMENT_REASONS, SKIP_REASONS } from '@Constants/strings/importedRows';
 import { secondsCounter } from '@Rules/timer';
 import { lengthOf } from '@Utils/text';

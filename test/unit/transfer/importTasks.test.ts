@@ -1,5 +1,3 @@
-import './chronoLocales';
-
 import { RECORDS_PER_COMMIT } from '@Constants/limits';
 import { SKIP_REASONS } from '@Constants/strings/importedRows';
 import { applyImport } from '@Services/importTasks';

@@ -1,5 +1,3 @@
-import './chronoLocales';
-
 import { LANGUAGES } from '@Rules/importing/languages';
 import { scheduleOfRule } from '@Rules/importing/schedules';
 import { createSpokenDateReader } from '@Rules/importing/spokenDates';

@@ -38,7 +38,7 @@ const layerRules = LAYERS.map((folders, index) => {
 const screens = require('node:fs').readdirSync(`${__dirname}/app/Screens`);
 
 module.exports = defineConfig([
-  globalIgnores(['dist', 'build', 'ios', 'android', '**/.expo', 'test-results']),
+  globalIgnores(['dist', 'build', 'ios', 'android', '**/.expo', 'dev/public', 'test-results']),
   expo,
   {
     plugins: { 'import-sort': importSort },
@@ -68,7 +68,10 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
-  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly' } },
+  },
   { files: ['platform/**', 'modules/**', 'App.tsx', 'index*.ts'], rules: forbid(NOT_SHIPPED) },
   layerRules,
   {

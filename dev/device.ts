@@ -1,7 +1,8 @@
 import type { Device } from '@Types/device';
 
+import { createDesk } from '../platform/browser/desk';
 import { createBrowserDevice } from '../platform/browser/device';
-import { databaseName } from './identity';
+import { accountName, databaseName, deviceName } from './identity';
 import { createStandInAiReport } from './standIns/aiReport';
 import { createMovableClock } from './standIns/clock';
 import { createStandInClouds } from './standIns/clouds';
@@ -14,8 +15,10 @@ const clock = createMovableClock();
 export const devDevice = {
   ...createBrowserDevice(databaseName),
   clock,
+  // The dev server has no service worker.
+  desk: { ...createDesk(), onUpdateReady: () => () => undefined },
   notifier: createStandInNotifier({ clock, memory: sessionStorage }),
   aiReport: createStandInAiReport(),
-  clouds: createStandInClouds(),
+  clouds: createStandInClouds({ device: deviceName, account: accountName }),
   widget: createStandInWidgetHost({ memory: sessionStorage }),
 } satisfies Device;

@@ -7,21 +7,12 @@ import { aroundCalls } from '../../platform/aroundCalls';
 import { createServedFolder } from '../cloud/servedFolder';
 import { setCloudSwitches, switchesOf, useCloudSwitches } from '../cloud/switches';
 
-const ACCOUNT_KEY = 'dayrondo-dev-cloud-account';
 const SLOW_CALL_MS = 3 * SECOND_MS;
 
 interface StandInOptions {
-  device?: string;
-  /** Left out, it is the browser profile's own. */
-  account?: string | null;
+  device: string;
+  account: string;
 }
-
-/** Made once for each browser profile, so its devices meet and a fresh profile starts empty. */
-export const profileAccount = (): string => {
-  const account = localStorage.getItem(ACCOUNT_KEY) ?? Math.random().toString(36).slice(2);
-  localStorage.setItem(ACCOUNT_KEY, account);
-  return account;
-};
 
 const withSwitches = (device: string, folder: CloudFolder): CloudFolder =>
   aroundCalls(folder, async (run, call) => {
@@ -37,10 +28,7 @@ const withSwitches = (device: string, folder: CloudFolder): CloudFolder =>
     return result;
   });
 
-export const createStandInClouds = ({
-  device = 'first',
-  account,
-}: StandInOptions = {}): Cloud[] => {
+export const createStandInClouds = ({ device, account }: StandInOptions): Cloud[] => {
   const signIn = async (): Promise<boolean> => {
     setCloudSwitches(device, { signedOut: false });
     return true;
@@ -55,7 +43,7 @@ export const createStandInClouds = ({
         hint: 'A temporary directory on this computer, shared by the devices of one account.',
       },
       onByDefault: true,
-      folder: withSwitches(device, createServedFolder(account || profileAccount())),
+      folder: withSwitches(device, createServedFolder(account)),
       connect: signIn,
       reconnect: signIn,
       disconnect: () => Promise.resolve(),

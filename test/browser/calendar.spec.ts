@@ -1,11 +1,25 @@
 import { setTaskDone } from '@Store/actions/tasks';
 
 import { addGoal, addTask } from '../support/testPlanner';
-import { button, checkbox, dialog, drag, expect, field, link, openApp, radio, test, text } from './support/fixtures';
+import {
+  button,
+  checkbox,
+  dialog,
+  drag,
+  expect,
+  field,
+  link,
+  openApp,
+  radio,
+  test,
+  text,
+} from './support/fixtures';
 
 const dates = (within) => within.getByRole('button', { name: /^\w+day, \d/ });
 
-test('the month shows four rings and "+n", and turns by swipe, arrows and picker', async ({ page }) => {
+test('the month shows four rings and "+n", and turns by swipe, arrows and picker', async ({
+  page,
+}) => {
   await openApp(page, '/calendar', async (planner) => {
     for (const name of 'ABCDEF') {
       const { id: goalId } = await addGoal(planner, name);
@@ -47,7 +61,9 @@ test('the Calendar and the date picker both follow the week start', async ({ pag
   await expect(dates(page).first()).toHaveAccessibleName('Sunday, 1 August');
 });
 
-test('the Super Calendar fits a small phone, and a cell opens its date and goal', async ({ page }) => {
+test('the Super Calendar fits a small phone, and a cell opens its date and goal', async ({
+  page,
+}) => {
   await page.setViewportSize({ width: 360, height: 640 });
   await openApp(page, '/', async (planner) => {
     await addTask(planner, 'Read', { date: '2027-01-31' });

@@ -1,8 +1,23 @@
 import { addGoal, addTask } from '../support/testPlanner';
-import { button, checkbox, drag, expect, field, link, openApp, radio, test, text } from './support/fixtures';
+import {
+  button,
+  checkbox,
+  drag,
+  expect,
+  field,
+  link,
+  openApp,
+  radio,
+  test,
+  text,
+} from './support/fixtures';
 
 const threeGoals = async (planner) => {
-  for (const [name, title] of [['Study', 'Read'], ['Fitness', 'Run'], ['Home', 'Cook']]) {
+  for (const [name, title] of [
+    ['Study', 'Read'],
+    ['Fitness', 'Run'],
+    ['Home', 'Cook'],
+  ]) {
     await addTask(planner, title, { goalId: (await addGoal(planner, name)).id });
   }
 };

@@ -1,12 +1,26 @@
 import { addGoal, addTask } from '../support/testPlanner';
-import { button, checkbox, expect, field, openApp, radio, ring, test, text } from './support/fixtures';
+import {
+  button,
+  checkbox,
+  expect,
+  field,
+  openApp,
+  radio,
+  ring,
+  test,
+  text,
+} from './support/fixtures';
 
 test('errors stand beside their fields, and lengths count what a person sees', async ({ page }) => {
   await openApp(page, '/edit/task');
   await field(page, 'Title').fill('   ');
   await page.getByLabel('Reminder', { exact: true }).fill('08:00');
   await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toHaveText(['Title is required', 'Choose a goal', 'That time is in the past']);
+  await expect(page.getByRole('alert')).toHaveText([
+    'Title is required',
+    'Choose a goal',
+    'That time is in the past',
+  ]);
 
   await field(page, 'Title').fill('👨‍👩‍👧‍👦'.repeat(101));
   await radio(page, 'Tomorrow').click();
@@ -14,19 +28,32 @@ test('errors stand beside their fields, and lengths count what a person sees', a
   await field(page, 'Name').fill('<b>Family</b>');
   await field(page, 'Name').press('Enter');
   await expect(radio(page, '<b>Family</b>')).toBeChecked();
-  await expect(page.getByRole('alert')).toHaveText(['Title can be at most 100 characters; this is 101']);
+  await expect(page.getByRole('alert')).toHaveText([
+    'Title can be at most 100 characters; this is 101',
+  ]);
 
   await field(page, 'Title').fill('👨‍👩‍👧‍👦'.repeat(100));
   await button(page, 'Save').click();
   await expect(text(page, 'Added to Sat 9 Jan')).toBeVisible();
 });
 
-test('Enter during composition saves nothing, and a double tap saves once', async ({ page, context }) => {
+test('Enter during composition saves nothing, and a double tap saves once', async ({
+  page,
+  context,
+}) => {
   await openApp(page, '/edit/task', addGoal);
   await field(page, 'Title').focus();
   const keyboard = await context.newCDPSession(page);
-  await keyboard.send('Input.imeSetComposition', { text: '수학', selectionStart: 2, selectionEnd: 2 });
-  await keyboard.send('Input.dispatchKeyEvent', { type: 'rawKeyDown', key: 'Enter', windowsVirtualKeyCode: 229 });
+  await keyboard.send('Input.imeSetComposition', {
+    text: '수학',
+    selectionStart: 2,
+    selectionEnd: 2,
+  });
+  await keyboard.send('Input.dispatchKeyEvent', {
+    type: 'rawKeyDown',
+    key: 'Enter',
+    windowsVirtualKeyCode: 229,
+  });
   await keyboard.send('Input.insertText', { text: '수학 숙제' });
   await page.keyboard.press('Enter');
   await expect(page.getByRole('checkbox')).toHaveAccessibleName('수학 숙제');
@@ -39,7 +66,9 @@ test('Enter during composition saves nothing, and a double tap saves once', asyn
   await expect(page.getByRole('checkbox')).toHaveCount(2);
 });
 
-test("changes are not discarded without a question, even by the browser's back button", async ({ page }) => {
+test("changes are not discarded without a question, even by the browser's back button", async ({
+  page,
+}) => {
   await openApp(page, '/', addGoal);
   await button(page, 'New task').click();
   await field(page, 'Title').fill('Half typed');
@@ -54,7 +83,9 @@ test("changes are not discarded without a question, even by the browser's back b
 });
 
 test('a task whose reminder has gone off can be edited, moved and deleted', async ({ page }) => {
-  await openApp(page, '/', (planner) => addTask(planner, 'Read', { reminderAt: '2027-01-08T07:00' }));
+  await openApp(page, '/', (planner) =>
+    addTask(planner, 'Read', { reminderAt: '2027-01-08T07:00' }),
+  );
   await button(page, /^Read/).click();
   await button(page, 'Edit task').click();
   await field(page, 'Memo').fill('Page 40\nand on');

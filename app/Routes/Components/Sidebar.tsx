@@ -69,9 +69,9 @@ const Sidebar: FC<SidebarProps> = ({ state, isCovered }) => {
           />
         ))}
         <View style={styles.sidebarFoot}>
+          <SidebarSyncStatus />
           <ThemeSwitch />
         </View>
-        <SidebarSyncStatus />
       </ScrollView>
     </View>
   );

@@ -1,4 +1,51 @@
-// PENDING
-const Sync = (): null => null;
+import type { FC } from 'react';
+
+import AppText from '@Components/basics/AppText';
+import ListRow from '@Components/basics/ListRow';
+import Loading from '@Components/basics/Loading';
+import Notice from '@Components/basics/Notice';
+import StackScreen from '@Components/layout/StackScreen';
+import { SCREEN_NAMES } from '@Constants/strings/common';
+import { SYNC } from '@Constants/strings/sync';
+import { usePlannerState } from '@Hooks/usePlannerState';
+import { attemptToConnect } from '@Services/attemptToConnect';
+
+import CloudCard from './Components/CloudCard';
+import StatusCard from './Components/StatusCard';
+
+const Sync: FC = () => {
+  const clouds = usePlannerState((state) => state.clouds);
+  const controls = usePlannerState((state) => state.syncControls);
+  const connected = clouds.filter((status) => status.connected);
+  const others = clouds.filter((status) => !status.connected);
+
+  return (
+    <StackScreen title={SCREEN_NAMES.sync}>
+      {controls ? (
+        <>
+          {connected.length === 0 && <StatusCard caption={SYNC.offLine} />}
+          {connected.map((status) => (
+            <CloudCard key={status.cloud.id} status={status} controls={controls} />
+          ))}
+          {others.map(({ cloud }) => (
+            <ListRow
+              key={cloud.id}
+              icon="cloud-upload-outline"
+              title={cloud.wording.connect}
+              subtitle={cloud.wording.hint}
+              onPress={() => attemptToConnect(() => controls.connect(cloud))}
+            />
+          ))}
+          {clouds.length === 0 && <Notice message={SYNC.noClouds} />}
+          <AppText variant="caption" quiet>
+            {SYNC.intro}
+          </AppText>
+        </>
+      ) : (
+        <Loading />
+      )}
+    </StackScreen>
+  );
+};
 
 export default Sync;

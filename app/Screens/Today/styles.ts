@@ -19,6 +19,13 @@ export const useTodayStyles = themedStyles((theme) => ({
   },
   strip: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -SIZE.gutter },
   weekArrow: { width: 24, height: 64 },
+  reconnect: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingVertical: 0,
+    paddingRight: 2,
+  },
   pastDue: { gap: 0, padding: 2 },
   pastDuePlace: { minHeight: 100 },
   pastDueHeading: { minHeight: SIZE.target, paddingHorizontal: 10, borderRadius: RADIUS.card },

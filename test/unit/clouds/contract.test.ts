@@ -53,7 +53,7 @@ const directory = () => {
 
 const standIn = async () => ({
   ...(await startStandInServer()),
-  open: (device) => createStandInClouds({ device })[0],
+  open: (device) => createStandInClouds({ device, account: 'shared' })[0],
   cutOff: () => setCloudSwitches('first', { offline: true }),
   fill: () => setCloudSwitches('first', { full: true }),
 });

@@ -1,0 +1,29 @@
+/** The picker can't be driven, so it answers with a real handle to the origin's private directory. */
+export const answerFolderPicker = (context) =>
+  context.addInitScript(() => {
+    window.showDirectoryPicker = async () =>
+      (await navigator.storage.getDirectory()).getDirectoryHandle('cloud', { create: true });
+  });
+
+export const filesInFolder = (page) =>
+  page.evaluate(async () => {
+    const files = {};
+    for await (const [name, handle] of await window.showDirectoryPicker()) {
+      if (name.endsWith('.json')) files[name] = await (await handle.getFile()).text();
+    }
+    return files;
+  });
+
+/** Does what a folder's own sync program would. */
+export const copyFolder = async (from, to) =>
+  to.evaluate(
+    async (files) => {
+      const folder = await window.showDirectoryPicker();
+      for (const [name, contents] of Object.entries(files)) {
+        const stream = await (await folder.getFileHandle(name, { create: true })).createWritable();
+        await stream.write(contents);
+        await stream.close();
+      }
+    },
+    await filesInFolder(from),
+  );

@@ -1,0 +1,136 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FC } from 'react';
+import { View } from 'react-native';
+import Svg, { Path, Rect, Text } from 'react-native-svg';
+
+import AppText from '@Components/basics/AppText';
+import Card from '@Components/basics/Card';
+import Icon from '@Components/basics/Icon';
+import { LAYOUT } from '@Components/basics/layoutStyles';
+import Touchable from '@Components/basics/Touchable';
+import { STATS } from '@Constants/strings/stats';
+import { FONTS } from '@Constants/theme';
+import { useTheme } from '@Contexts/ThemeProvider';
+import { useNearestCell } from '@Hooks/useNearestCell';
+import { useToday } from '@Hooks/useToday';
+import type { MonthStats } from '@Rules/stats';
+import { fullDayName, shortDayName } from '@Utils/dayNames';
+import { dayOfMonth, firstDayOf } from '@Utils/days';
+
+import { styles } from '../styles';
+
+const ROOM_FOR_COUNTS = 17;
+
+interface DailyBarsProps {
+  stats: MonthStats;
+  width: number;
+  height: number;
+}
+
+const DailyBars: FC<DailyBarsProps> = ({ stats, width, height }) => {
+  const { month, days, bestDay, isCurrent } = stats;
+  const navigation = useNavigation();
+  const theme = useTheme();
+  const today = useToday();
+  const step = width / days.length;
+
+  const barName = (index: number, dayName: typeof fullDayName): string => {
+    const { day = today, done = 0 } = days[index] ?? {};
+    return STATS.bar(dayName(day, day), done);
+  };
+  const openDay = (index: number): void => {
+    const day = days[index]?.day;
+    const params = { day: day === today ? undefined : day };
+    navigation.navigate('Tabs', { screen: 'Today', params }, { pop: true });
+  };
+  const { cell, props } = useNearestCell({
+    count: days.length,
+    initial: dayOfMonth(isCurrent ? today : (bestDay?.day ?? firstDayOf(month))) - 1,
+    touchPointsFirst: true,
+    cellAt: (x) => x / step,
+    describe: (index) => barName(index, fullDayName),
+    onOpen: openDay,
+  });
+
+  const hasCounts = step >= ROOM_FOR_COUNTS;
+  const thickness = step * 0.62;
+  const floor = height - 3;
+  const unit = (floor - (hasCounts ? 22 : 4)) / (bestDay?.done ?? 1);
+  const places = days.map(({ done }, index) => ({
+    done,
+    middle: (index + 0.5) * step,
+    top: floor - Math.max(4, done * unit),
+  }));
+  const bars = places.filter(({ done }) => done > 0);
+  const dashes = places
+    .filter(({ done }) => done === 0)
+    .map(({ middle }) => `M${middle - thickness / 2 + 1} ${floor - 1}h${thickness - 2}`);
+
+  return (
+    <Card style={styles.chart}>
+      <View style={styles.chartHeading}>
+        <AppText variant="strong" headingLevel={2} style={LAYOUT.shrink}>
+          {STATS.doneEachDay}
+        </AppText>
+        <Touchable onPress={() => openDay(cell)} style={styles.reading}>
+          <AppText variant="caption" quiet style={LAYOUT.shrink}>
+            {barName(cell, shortDayName)}
+          </AppText>
+          <Icon name="chevron-forward" size={14} color={theme.quiet} />
+        </Touchable>
+      </View>
+      <Touchable aria-label={STATS.doneEachDay} {...props} style={styles.bars}>
+        <View style={styles.passive}>
+          <Svg aria-hidden width={width} height={height}>
+            <Rect x={cell * step} width={step} height={height} rx={5} fill={theme.accent.tint} />
+            <Path
+              d={dashes.join('')}
+              stroke={theme.quiet}
+              strokeOpacity={0.45}
+              strokeWidth={2.5}
+              strokeLinecap="round"
+            />
+            {bars.map(({ middle, top }) => (
+              <Rect
+                key={middle}
+                x={middle - thickness / 2}
+                y={top}
+                width={thickness}
+                height={floor - top}
+                rx={Math.min(4, thickness / 2)}
+                fill={theme.accent.ring}
+              />
+            ))}
+            {hasCounts &&
+              bars.map(({ middle, top, done }) => (
+                <Text
+                  key={middle}
+                  x={middle}
+                  y={top - 6}
+                  textAnchor="middle"
+                  fontFamily={FONTS.medium}
+                  fontSize={12}
+                  fill={theme.quiet}
+                >
+                  {done}
+                </Text>
+              ))}
+          </Svg>
+        </View>
+      </Touchable>
+      <View aria-hidden style={[styles.axis, { width }]}>
+        {days.map(({ day }, index) => (
+          <View key={day} style={styles.axisPlace}>
+            {(index === 0 || index % 5 === 4) && (
+              <AppText variant="tiny" quiet centered style={styles.axisNumber}>
+                {index + 1}
+              </AppText>
+            )}
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+};
+
+export default DailyBars;

@@ -1,0 +1,16 @@
+import { counted } from './common';
+
+export const YEAR = {
+  currentRun: 'Current streak',
+  bestRun: 'Best streak',
+  days: (count: number) => counted(count, 'day'),
+  unknown: '…',
+  counting: 'Counting',
+  since: (day: string) => `Since ${day}`,
+  until: (day: string) => `Until ${day}`,
+  stillGoing: 'And still going',
+  noCurrentRun: 'Close a ring to start one',
+  noBestRun: 'No ring closed yet',
+  noTasks: 'No tasks this year',
+  rule: 'A streak is a run of closed rings. A day with no task doesn’t break it, nor does today while it is open.',
+} as const;

@@ -1,0 +1,80 @@
+import { type FC, useMemo } from 'react';
+import { View } from 'react-native';
+
+import AppText from '@Components/basics/AppText';
+import Card from '@Components/basics/Card';
+import { useTabWidth } from '@Components/layout/tabMeasures';
+import Stepper from '@Components/pickers/Stepper';
+import { CALENDAR } from '@Constants/strings/calendar';
+import { COMMON, DATES } from '@Constants/strings/common';
+import { YEAR } from '@Constants/strings/year';
+import { SIZE } from '@Constants/theme';
+import { isClosed, sumOfRings, type Tally } from '@Rules/rings';
+import type { Goal } from '@Types/entities';
+import { monthsFromTo } from '@Utils/days';
+import { chunksOf } from '@Utils/pacing';
+
+import { useGoalHistory } from '../hooks/useGoalHistory';
+import { styles, YEAR_PADDING } from '../styles';
+import MonthOfRings from './MonthOfRings';
+import RunCards from './RunCards';
+
+const FOUR_COLUMNS_FROM = 520;
+
+const totalsName = (rings: readonly Tally[]): string => {
+  if (rings.length === 0) return YEAR.noTasks;
+  const { done, total } = sumOfRings(rings);
+  const closed = CALENDAR.ringsClosed(rings.filter(isClosed).length, rings.length);
+  return `${closed} · ${COMMON.progress(done, total)}`;
+};
+
+interface YearOfGoalProps {
+  goal: Goal;
+  year: number;
+  onStep(direction: 1 | -1): void;
+}
+
+const YearOfGoal: FC<YearOfGoalProps> = ({ goal, year, onStep }) => {
+  const months = useMemo(() => monthsFromTo(`${year}-01`, `${year}-12`), [year]);
+  const { rings, runs } = useGoalHistory(goal.id, months);
+  const width = Math.min(useTabWidth({ hasAside: false }), SIZE.column - 2 * SIZE.wideGutter);
+  const columns = width >= FOUR_COLUMNS_FROM ? 4 : 3;
+  // Seven cells to a month, and one cell's width between months.
+  const cellSize = (width - 2 * YEAR_PADDING) / (8 * columns - 1);
+  const isRead = months.every((month) => rings[month]);
+
+  return (
+    <>
+      <RunCards {...runs} />
+      <Stepper
+        title={String(year)}
+        previousLabel={DATES.previousYear}
+        nextLabel={DATES.nextYear}
+        onStep={onStep}
+      />
+      <Card tint={goal.color} style={styles.year}>
+        <AppText variant="label" style={styles.monthName}>
+          {isRead ? totalsName(months.flatMap((month) => rings[month] ?? [])) : YEAR.unknown}
+        </AppText>
+        {chunksOf(months, columns).map((row, index) => (
+          <View key={index} style={styles.months}>
+            {row.map((month) => (
+              <MonthOfRings
+                key={month}
+                goalId={goal.id}
+                month={month}
+                rings={rings[month]}
+                cellSize={cellSize}
+              />
+            ))}
+          </View>
+        ))}
+      </Card>
+      <AppText variant="caption" quiet style={styles.rule}>
+        {YEAR.rule}
+      </AppText>
+    </>
+  );
+};
+
+export default YearOfGoal;

@@ -14,6 +14,7 @@ import { useTheme } from '@Contexts/ThemeProvider';
 
 import Icon from '../basics/Icon';
 import { LAYOUT } from '../basics/layoutStyles';
+import { landingOf } from './landingOf';
 
 const MAKE_ROOM = { duration: 220, dampingRatio: 0.8 };
 
@@ -40,18 +41,6 @@ interface SortableRowProps extends Pick<SortableListProps, 'renderRow'> {
   onHeight(height: number): void;
   onDrop(from: number, to: number): void;
 }
-
-const landingOf = (from: number, distance: number, steps: readonly number[]): number => {
-  'worklet';
-  const direction = distance < 0 ? -1 : 1;
-  let to = from;
-  let left = Math.abs(distance);
-  while (left > (steps[to + direction] ?? Infinity) / 2) {
-    to += direction;
-    left -= steps[to] ?? 0;
-  }
-  return to;
-};
 
 const SortableRow: FC<SortableRowProps> = ({ index, steps, drag, renderRow, onHeight, onDrop }) => {
   const pan = Gesture.Pan()

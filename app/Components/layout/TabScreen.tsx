@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FC, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_NAMES } from '@Constants/strings/common';
@@ -13,6 +13,7 @@ import AppText from '../basics/AppText';
 import IconButton from '../basics/IconButton';
 import { LAYOUT } from '../basics/layoutStyles';
 import HeaderBar from './HeaderBar';
+import ScrollArea from './ScrollArea';
 import { useTabContent } from './tabMeasures';
 import ThemeSwitch from './ThemeSwitch';
 import TimerBar from './TimerBar';
@@ -37,11 +38,13 @@ const TabScreen: FC<TabScreenProps> = ({ title, aside, fullWidth, holdsList, chi
   const paneWidth = usePaneWidth();
   const content = useTabContent();
   const column = useColumn();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const width = isWide && fullWidth && styles.fullWidth;
+  // The + rises half its height above the bar.
+  const coveredFoot = bottom + (isWide ? 0 : SIZE.tabBar * 1.5);
 
   return (
-    <View style={[styles.screen, { paddingTop: top }]}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: top }]}>
       <View style={[LAYOUT.fill, isWide && styles.wideMain]}>
         {isWide ? (
           <AppText headingLevel={1} style={styles.spokenOnly}>
@@ -76,22 +79,19 @@ const TabScreen: FC<TabScreenProps> = ({ title, aside, fullWidth, holdsList, chi
         {holdsList ? (
           children
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[content, width]}>
+          <ScrollArea coveredFoot={coveredFoot} contentContainerStyle={[content, width]}>
             {children}
-          </ScrollView>
+          </ScrollArea>
         )}
       </View>
       {isWide && aside && (
         <View style={[styles.aside, { width: paneWidth }, isPaneOpen && LAYOUT.hidden]}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.asideContent}
-          >
+          <ScrollArea coveredFoot={coveredFoot} contentContainerStyle={styles.asideContent}>
             {aside}
-          </ScrollView>
+          </ScrollArea>
         </View>
       )}
-    </View>
+    </KeyboardAvoidingView>
   );
 };
 

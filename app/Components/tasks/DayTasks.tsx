@@ -2,13 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
 
 import { TASKS } from '@Constants/strings/tasks';
+import { useActiveGoals } from '@Hooks/useGoals';
 import { useView } from '@Hooks/useView';
+import { inGoalOrder } from '@Rules/goals';
 import type { RingScope } from '@Store/memory/taskViews';
+import type { Goal } from '@Types/entities';
 import type { Day } from '@Types/time';
 
 import EmptyState from '../basics/EmptyState';
 import Loading from '../basics/Loading';
 import GoalCard from './GoalCard';
+import { useOpenLine } from './quickAdd/openLine';
+import OtherGoals from './quickAdd/OtherGoals';
 
 interface DayTasksProps {
   day: Day;
@@ -19,11 +24,22 @@ interface DayTasksProps {
 
 const DayTasks: FC<DayTasksProps> = ({ day, scope, goalId }) => {
   const navigation = useNavigation();
+  const goals = useActiveGoals();
+  const [addingTo, addTo] = useOpenLine(day);
   const allRings = useView((views) => views.ringsOn(day, scope));
   if (!allRings) return <Loading />;
 
-  const rings = allRings.filter(({ goal }) => !goalId || goal.id === goalId);
-  if (rings.length === 0) {
+  const isListed = (goal: Goal): boolean => !goalId || goal.id === goalId;
+  const rings = allRings.filter(({ goal }) => isListed(goal));
+  const idle = goals.filter(isListed).filter(({ id }) => !rings.some(({ goal }) => goal.id === id));
+  const others = idle.filter(({ id }) => id !== addingTo);
+  // The card is there before its first task, so the line is not rebuilt when that task arrives.
+  const begun = idle
+    .filter(({ id }) => id === addingTo)
+    .map((goal) => ({ goal, tasks: [], done: 0, total: 0 }));
+  const cards = [...rings, ...begun].sort((a, b) => inGoalOrder(a.goal, b.goal));
+
+  if (cards.length === 0) {
     const onPress = (): void =>
       navigation.navigate('TaskEditor', goalId ? { day, goalId } : { day });
     return (
@@ -32,10 +48,25 @@ const DayTasks: FC<DayTasksProps> = ({ day, scope, goalId }) => {
         title={TASKS.nothingPlanned}
         line={TASKS.nothingPlannedLine}
         action={{ label: TASKS.addTask, onPress }}
-      />
+      >
+        <OtherGoals centered goals={others} onChoose={addTo} />
+      </EmptyState>
     );
   }
-  return rings.map((ring) => <GoalCard key={day + ring.goal.id} day={day} ring={ring} />);
+  return (
+    <>
+      {cards.map((ring) => (
+        <GoalCard
+          key={day + ring.goal.id}
+          day={day}
+          ring={ring}
+          isAdding={ring.goal.id === addingTo}
+          onAddTo={addTo}
+        />
+      ))}
+      <OtherGoals goals={others} onChoose={addTo} />
+    </>
+  );
 };
 
 export default DayTasks;

@@ -1,10 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { QUICK_ADD } from '@Constants/strings/quickAdd';
 import { TASKS } from '@Constants/strings/tasks';
 import { SIZE } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeProvider';
+import { ToneProvider } from '@Contexts/ToneProvider';
 import { NO_GOAL } from '@Rules/goals';
 import type { GoalTasks } from '@Rules/rings';
 import type { Day } from '@Types/time';
@@ -14,17 +15,26 @@ import Card from '../basics/Card';
 import IconButton from '../basics/IconButton';
 import { LAYOUT } from '../basics/layoutStyles';
 import GoalRing from '../rings/GoalRing';
-import TaskRow from './TaskRow';
+import MovableRows from './arranging/MovableRows';
+import { QuickAddLine } from './deferredListParts';
 
 interface GoalCardProps {
   day: Day;
   ring: GoalTasks;
+  isAdding: boolean;
+  /** Opens a goal's quick add line, or closes it when given none. */
+  onAddTo(goalId?: string): void;
 }
 
-const GoalCard = memo(function GoalCard({ day, ring }: GoalCardProps) {
-  const navigation = useNavigation();
+const GoalCard = memo(function GoalCard({ day, ring, isAdding, onAddTo }: GoalCardProps) {
+  const plus = useRef<View>(null);
   const { goal, tasks, done, total } = ring;
   const { text } = useTheme().goals[goal.color];
+  const canAdd = goal !== NO_GOAL && !goal.archived;
+  const close = (): void => {
+    onAddTo(undefined);
+    plus.current?.focus();
+  };
   return (
     <Card tint={goal.color} style={styles.card}>
       <View style={styles.header}>
@@ -33,20 +43,22 @@ const GoalCard = memo(function GoalCard({ day, ring }: GoalCardProps) {
           {goal.name}
         </AppText>
         <AppText aria-hidden variant="caption" quiet style={styles.count}>
-          {`${done}/${total}`}
+          {total > 0 && `${done}/${total}`}
         </AppText>
-        {goal !== NO_GOAL && !goal.archived && (
+        {canAdd && (
           <IconButton
-            icon="add"
+            ref={plus}
+            icon={isAdding ? 'close' : 'add'}
             color={text}
-            label={TASKS.addTo(goal.name)}
-            onPress={() => navigation.navigate('TaskEditor', { day, goalId: goal.id })}
+            label={(isAdding ? QUICK_ADD.stop : TASKS.addTo)(goal.name)}
+            onPress={() => onAddTo(isAdding ? undefined : goal.id)}
           />
         )}
       </View>
-      {tasks.map((task) => (
-        <TaskRow key={task.id} task={task} />
-      ))}
+      <ToneProvider color={goal.color}>
+        <MovableRows tasks={tasks} />
+        {canAdd && isAdding && <QuickAddLine goal={goal} day={day} onClose={close} />}
+      </ToneProvider>
     </Card>
   );
 });

@@ -1,6 +1,7 @@
 import { type FC, useState } from 'react';
 
 import { COMMON, SCREEN_NAMES } from '@Constants/strings/common';
+import { GOALS } from '@Constants/strings/goals';
 import { TASK_MENU, TASKS } from '@Constants/strings/tasks';
 import { usePlanner } from '@Contexts/PlannerProvider';
 import { useActiveGoals } from '@Hooks/useGoals';
@@ -17,8 +18,10 @@ import GoalItems from '../overlays/GoalItems';
 import MenuItem from '../overlays/MenuItem';
 import Sheet from '../overlays/Sheet';
 import DayChoices from '../pickers/DayChoices';
+import { cardTasksOf, moveOnCard } from './arranging/cardOrder';
 
-export type TaskMenuStep = 'all' | 'date' | 'goal';
+/** `onCard` is `all` with Move up and Move down, for a row that stands among its goal's tasks. */
+export type TaskMenuStep = 'all' | 'onCard' | 'date' | 'goal';
 
 interface TaskMenuProps {
   task: Task;
@@ -32,6 +35,8 @@ const TaskMenu: FC<TaskMenuProps> = ({ task, firstStep, onClose }) => {
   const tomorrow = addDays(today, 1);
   const otherGoals = useActiveGoals().filter(({ id }) => id !== task.goalId);
   const [step, setStep] = useState(firstStep);
+  const cardTasks = step === 'onCard' ? cardTasksOf(planner, task) : [];
+  const position = cardTasks.findIndex(({ id }) => id === task.id);
 
   const act = (message: string, write: () => Promise<Undo>): void => {
     onClose();
@@ -43,13 +48,23 @@ const TaskMenu: FC<TaskMenuProps> = ({ task, firstStep, onClose }) => {
     );
   const moveUnder = (goal: Goal): void =>
     act(TASKS.movedTo(goal.name), () => editTask(planner, task, { goalId: goal.id }));
+  const moveBy = (places: number): void => {
+    onClose();
+    void moveOnCard(planner, task, position + places);
+  };
 
   return (
     <Sheet title={task.title} onClose={onClose}>
       {step === 'date' && <DayChoices day={task.date} onChoose={moveTo} />}
       {step === 'goal' && <GoalItems goals={otherGoals} onChoose={moveUnder} />}
-      {step === 'all' && (
+      {(step === 'all' || step === 'onCard') && (
         <>
+          {position > 0 && (
+            <MenuItem icon="arrow-up" title={GOALS.moveUp} onPress={() => moveBy(-1)} />
+          )}
+          {position >= 0 && position < cardTasks.length - 1 && (
+            <MenuItem icon="arrow-down" title={GOALS.moveDown} onPress={() => moveBy(1)} />
+          )}
           {task.date !== today && (
             <MenuItem icon="today-outline" title={TASK_MENU.today} onPress={() => moveTo(today)} />
           )}

@@ -4,9 +4,10 @@ import { create } from 'zustand';
 import type { Task } from '@Types/entities';
 
 import { deferred } from '../basics/deferred';
+import { listPart } from './deferredListParts';
 import type { TaskMenuStep } from './TaskMenu';
 
-export const TaskMenu = deferred(() => import('./TaskMenu'));
+export const TaskMenu = deferred(listPart('TaskMenu'));
 
 const useOpenMenu = create<{ task?: Task; firstStep: TaskMenuStep }>(() => ({ firstStep: 'all' }));
 

@@ -2,31 +2,37 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { COMMON } from '@Constants/strings/common';
 import { RADIUS, SIZE } from '@Constants/theme';
 import { ToneProvider } from '@Contexts/ToneProvider';
 import { useGoal } from '@Hooks/useGoals';
 import type { Task } from '@Types/entities';
 
 import Touchable from '../basics/Touchable';
+import { useListParts } from './deferredListParts';
 import TaskCheckBox from './TaskCheckBox';
 import TaskFacts from './TaskFacts';
+import type { TaskMenuStep } from './TaskMenu';
 import { openTaskMenu } from './TaskMenuHost';
 import TaskTitle from './TaskTitle';
 import TimerTotal from './TimerTotal';
 
 interface TaskRowProps {
   task: Task;
+  /** The title with parts of it marked, as search shows it. */
+  markedTitle?: ReactNode;
   /** A line under the title, such as the task's goal or date. */
   caption?: ReactNode;
   /** A button at the end of the row. */
   action?: ReactNode;
+  menu?: TaskMenuStep;
 }
 
-const TaskRow = memo(function TaskRow({ task, caption, action }: TaskRowProps) {
+const TaskRow = memo(function TaskRow({ task, markedTitle, caption, action, menu }: TaskRowProps) {
   const navigation = useNavigation();
   const openMenu = (event: { preventDefault(): void }): void => {
     event.preventDefault();
-    openTaskMenu(task);
+    if (!useListParts.getState().parts?.liftHeldRow()) openTaskMenu(task, menu);
   };
   return (
     <ToneProvider color={useGoal(task.goalId).color}>
@@ -36,10 +42,12 @@ const TaskRow = memo(function TaskRow({ task, caption, action }: TaskRowProps) {
           onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
           onLongPress={openMenu}
           {...{ onContextMenu: openMenu }}
+          accessibilityActions={[{ name: 'menu', label: COMMON.optionsFor(task.title) }]}
+          onAccessibilityAction={() => openTaskMenu(task, menu)}
           style={styles.body}
         >
           <View style={styles.words}>
-            <TaskTitle task={task} />
+            <TaskTitle task={task}>{markedTitle}</TaskTitle>
             {caption}
           </View>
           <TaskFacts task={task} />

@@ -9,9 +9,9 @@ interface TaskTitleProps extends AppTextProps {
   task: Task;
 }
 
-const TaskTitle: FC<TaskTitleProps> = ({ task, style, ...props }) => (
+const TaskTitle: FC<TaskTitleProps> = ({ task, style, children, ...props }) => (
   <AppText {...props} quiet={task.done} style={[task.done && styles.done, style]}>
-    {task.title}
+    {children ?? task.title}
   </AppText>
 );
 

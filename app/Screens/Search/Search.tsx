@@ -1,4 +1,38 @@
-// PENDING
-const Search = (): null => null;
+import { type FC, useState } from 'react';
+import { View } from 'react-native';
+
+import AppText from '@Components/basics/AppText';
+import StackScreen from '@Components/layout/StackScreen';
+import { useColumn } from '@Components/layout/useColumn';
+import { SCREEN_NAMES } from '@Constants/strings/common';
+import { SEARCH } from '@Constants/strings/search';
+
+import Results from './Components/Results';
+import SearchField from './Components/SearchField';
+import { useFindings } from './hooks/useFindings';
+import { useSearchStyles } from './styles';
+
+const Search: FC = () => {
+  const [text, setText] = useState('');
+  const findings = useFindings(text);
+  const { query, tasks, isComplete } = findings;
+  return (
+    <StackScreen holdsList title={SCREEN_NAMES.search}>
+      <View style={useColumn()}>
+        <SearchField text={text} onChange={setText} />
+        <AppText
+          role="status"
+          aria-busy={!isComplete}
+          variant="caption"
+          quiet
+          style={useSearchStyles().count}
+        >
+          {query.length > 0 && (isComplete ? SEARCH.count : SEARCH.countSoFar)(tasks.length)}
+        </AppText>
+      </View>
+      <Results {...findings} />
+    </StackScreen>
+  );
+};
 
 export default Search;

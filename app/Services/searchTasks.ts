@@ -1,0 +1,61 @@
+import { matchesAmong, type Query } from '@Rules/search';
+import type { Planner } from '@Store/planner';
+import type { Task } from '@Types/entities';
+import type { Day } from '@Types/time';
+import { daysOfMonth } from '@Utils/days';
+import { breathe } from '@Utils/pacing';
+
+export interface Findings {
+  /** The Inbox first, then the latest day first. */
+  tasks: readonly Task[];
+  isComplete: boolean;
+}
+
+const LONGEST_STRETCH_MS = 16;
+const BETWEEN_REPORTS_MS = 250;
+
+/** Of a routine's coming tasks only the next stays, with any that the user has worked on. */
+const withoutRepeats = (latestFirst: readonly Task[], today: Day): Task[] => {
+  const isRepeat = ({ routineId, date, editedAt }: Task): boolean =>
+    routineId !== null && date !== null && date > today && editedAt === undefined;
+  const next = new Map(latestFirst.filter(isRepeat).map((task) => [task.routineId, task]));
+  return latestFirst.filter((task) => !isRepeat(task) || next.get(task.routineId) === task);
+};
+
+/** Goes back through all history as it is read from the storage, and reports on the way. */
+export const searchTasks = async (
+  planner: Planner,
+  query: Query,
+  report: (findings: Findings) => void,
+  signal?: AbortSignal,
+): Promise<void> => {
+  const { views, store } = planner;
+  const found = matchesAmong(await planner.read(views.inbox), query);
+  views.wholeHistory();
+
+  let breathedAt = performance.now();
+  let reported = { at: -Infinity, count: 0 };
+  const reportSoFar = (isComplete: boolean): void => {
+    const at = performance.now();
+    const isNews =
+      (reported.count === 0 && found.length > 0) || at - reported.at > BETWEEN_REPORTS_MS;
+    if (signal?.aborted || !(isComplete || isNews)) return;
+    reported = { at, count: found.length };
+    report({ tasks: withoutRepeats(found, store.getState().today), isComplete });
+  };
+
+  for (const month of [...views.monthsInUse()].reverse()) {
+    for (const day of [...daysOfMonth(month)].reverse()) {
+      let tasks = views.tasksOn(day);
+      if (!tasks || performance.now() - breathedAt > LONGEST_STRETCH_MS) {
+        reportSoFar(false);
+        await breathe();
+        tasks = await planner.read(() => views.tasksOn(day));
+        breathedAt = performance.now();
+      }
+      if (signal?.aborted) return;
+      for (const task of matchesAmong(tasks, query)) found.push(task);
+    }
+  }
+  reportSoFar(true);
+};

@@ -7,6 +7,7 @@ import {
 import type { Routine } from '@Types/entities';
 import type { Day, Instant, TimeOfDay } from '@Types/time';
 
+import type { DateParsers } from '../dateParsers';
 import type { Row, Table } from './table';
 import type { DayOrder } from './writtenDates';
 
@@ -39,6 +40,7 @@ export interface Reading {
 export interface ReadingContext {
   today: Day;
   dayOrder: DayOrder;
+  parsers: DateParsers;
 }
 
 export const keepInMemo = (

@@ -26,13 +26,13 @@ const NUMERIC_DATE = /\d[-/.]\d/;
 /** Remembers what it has read, since chrono is too slow to run for every row. */
 export const createSpokenDateReader = (
   language: Language,
-  { today, dayOrder }: ReadingContext,
+  { today, dayOrder, parsers }: ReadingContext,
 ): ((phrase: string) => SpokenDate) => {
   const noon = new Date(instantOf(`${today}T12:00`));
 
   // A date that is only part of the phrase ("3 days before 4 Jan") would be the wrong one.
   const parseWhole = memoize((text: string) => {
-    const [found] = language.dates.parse(text, noon);
+    const [found] = parsers[language.code]().parse(text, noon);
     return found?.text.trim() === text && !found.end ? found.start : null;
   });
 

@@ -61,9 +61,10 @@ export const readTables = async (
 /** The context's day order holds for the files that prove none of their own. */
 export const readRows = async (
   files: readonly ImportFile[],
-  context: ReadingContext,
+  context: Omit<ReadingContext, 'parsers'>,
   onProgress?: ReportProgress,
 ): Promise<Reading[]> => {
+  const { DATE_PARSERS: parsers } = await import('@Rules/dateParsers');
   const total = files.reduce((sum, { rows }) => sum + rows.length, 0);
   const readings: Reading[] = [];
   const take = (reading: Reading | undefined): void => {
@@ -73,7 +74,7 @@ export const readRows = async (
   };
   for (const file of files) {
     const dayOrder = provenOrder(file.clues) ?? context.dayOrder;
-    const rows = READERS[file.kind](file, { ...context, dayOrder });
+    const rows = READERS[file.kind](file, { ...context, dayOrder, parsers });
     await forEachPaced(rows, take, () => onProgress?.(readings.length, total));
     await breathe();
   }

@@ -1,3 +1,4 @@
+import { DATE_PARSERS } from '@Rules/dateParsers';
 import { LANGUAGES } from '@Rules/importing/languages';
 import { scheduleOfRule } from '@Rules/importing/schedules';
 import { createSpokenDateReader } from '@Rules/importing/spokenDates';
@@ -127,6 +128,7 @@ test.each([
   ['pt', 'toda segunda', every([1])],
 ])('Todoist in %s: %s', (language, phrase, meaning) => {
   const read = createSpokenDateReader(LANGUAGES.get(language), {
+    parsers: DATE_PARSERS,
     today: TODAY,
     dayOrder: 'dayFirst',
   });

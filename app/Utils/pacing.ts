@@ -6,8 +6,11 @@ export type ReportProgress = (done: number, total: number) => void;
 
 export type Queue = <Result>(work: () => Promise<Result>) => Promise<Result>;
 
-/** Lets taps and frames through in the middle of long work. */
-export const breathe = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 0));
+const { scheduler } = globalThis as { scheduler?: { postTask(task: () => void): unknown } };
+
+/** Lets taps and frames through in the middle of long work. A hidden tab would throttle a timer. */
+export const breathe = (): Promise<void> =>
+  new Promise((resolve) => (scheduler ? scheduler.postTask(resolve) : setTimeout(resolve, 0)));
 
 export const chunksOf = <Item>(items: readonly Item[], size: number): Item[][] =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>

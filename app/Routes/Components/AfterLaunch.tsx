@@ -36,6 +36,7 @@ const openTask = (taskId: string): void => navigationRef.navigate('TaskDetail', 
 const AfterLaunch: FC = () => {
   const planner = usePlanner();
   useReminderTaps(openTask);
+  useEffect(() => planner.device.shell.hideSplash(), [planner]);
   useEffect(() => planner.device.shell.onNewTaskShortcut?.(startNewTask), [planner]);
 
   useEffect(() => {

@@ -12,7 +12,7 @@ interface LaunchGateProps {
   children: ReactNode;
 }
 
-/** Keeps the splash up until today's tasks are read, and speaks up when the store can't be used. */
+/** Holds the screens back until today's tasks are read, and speaks up when the store can't be used. */
 const LaunchGate: FC<LaunchGateProps> = ({ hasFonts, children }) => {
   const { device, views, reopen } = usePlanner();
   const phase = usePlannerState((state) => state.phase);
@@ -24,8 +24,8 @@ const LaunchGate: FC<LaunchGateProps> = ({ hasFonts, children }) => {
   const isInTrouble = phase === 'newer' || phase === 'unreadable';
 
   useEffect(() => {
-    if (hasOpened || isInTrouble) device.shell.hideSplash();
-  }, [device, hasOpened, isInTrouble]);
+    if (isInTrouble) device.shell.hideSplash();
+  }, [device, isInTrouble]);
 
   // After trouble the screens stay mounted, so that an open editor keeps its text.
   return (

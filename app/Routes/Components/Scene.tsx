@@ -1,4 +1,4 @@
-import { type FC, type ReactNode, useRef } from 'react';
+import { type FC, type ReactNode, useLayoutEffect, useRef } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 
 import { LAYOUT } from '@Components/basics/layoutStyles';
@@ -34,6 +34,10 @@ const Scene: FC<SceneProps> = ({ title, frame, isFirst, isShown, isCovered, chil
   const width = usePaneWidth();
   const isDialog = frame === 'dialog';
   const scene = useRef<View>(null);
+  // As a prop, each role would get its own HTML tag, and a resize would remount the screen.
+  useLayoutEffect(() => {
+    (scene.current as Partial<Element> | null)?.setAttribute?.('role', ROLES[frame]);
+  }, [frame]);
   useReturnFocus(isFirst ? undefined : scene);
 
   return (
@@ -47,7 +51,6 @@ const Scene: FC<SceneProps> = ({ title, frame, isFirst, isShown, isCovered, chil
       <View
         ref={scene}
         tabIndex={-1}
-        role={ROLES[frame]}
         aria-label={title}
         aria-modal={isDialog || undefined}
         style={[styles.scene, isDialog ? [dialogStyles.card, styles.dialogCard] : LAYOUT.fill]}

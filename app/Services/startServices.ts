@@ -3,10 +3,13 @@ import type { Unsubscribe } from '@Types/subscription';
 
 import { startReminders } from './reminders';
 import { startSync } from './sync';
-import { startWidget } from './widget';
+import { refreshWidget, startWidget } from './widget';
 
 /** Starts what follows the store. None of it is needed to show Today, so it is loaded after. */
-export const startServices = (planner: Planner): Unsubscribe => {
-  const stops = [startWidget, startReminders, startSync].map((start) => start(planner));
+export const startServices = async (planner: Planner): Promise<Unsubscribe> => {
+  const stopWidget = startWidget(planner);
+  // Check-offs come first, or a reminder that the widget cancelled would be scheduled again.
+  await refreshWidget(planner);
+  const stops = [stopWidget, startReminders(planner), startSync(planner)];
   return () => stops.forEach((stop) => stop());
 };

@@ -1,2 +1,15 @@
-// PENDING
-export const createPhoneWidgetHost = (): object => ({});
+import { ExtensionStorage } from '@bacons/apple-targets';
+import { Platform } from 'react-native';
+
+import type { WidgetHost } from '@Types/widget';
+
+import { APP_GROUP } from './appIds';
+import { createAndroidWidgetHost } from './widget/androidHost';
+import { createSharedStorageHost } from './widget/sharedStorageHost';
+
+export const createPhoneWidgetHost = (): WidgetHost =>
+  Platform.OS === 'ios'
+    ? createSharedStorageHost(new ExtensionStorage(APP_GROUP), () =>
+        ExtensionStorage.reloadWidget(),
+      )
+    : createAndroidWidgetHost();

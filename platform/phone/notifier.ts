@@ -35,6 +35,7 @@ const notificationOf = ({ taskId, at, title, body }: Reminder): Notification => 
   android: {
     channelId: KIND,
     category: AndroidCategory.REMINDER,
+    smallIcon: 'notification_icon',
     color: FIXED_COLORS.accent,
     timestamp: at,
     showTimestamp: true,
@@ -70,7 +71,7 @@ const registerKind = (): Promise<unknown> =>
       importance: AndroidImportance.HIGH,
       sound: 'default',
     }),
-    notifee.setNotificationCategories([{ id: KIND, actions: [DONE] }]),
+    notifee.setNotificationCategories([{ id: KIND, actions: [{ ...DONE, foreground: false }] }]),
   ]);
 
 // Notifee silently skips an exact alarm that Android does not permit.

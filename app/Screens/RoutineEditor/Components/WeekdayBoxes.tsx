@@ -1,5 +1,5 @@
 import type { FC } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from '@Components/basics/AppText';
 import { LAYOUT } from '@Components/basics/layoutStyles';
@@ -18,13 +18,17 @@ interface WeekdayBoxesProps {
   onChange(weekdays: Weekday[]): void;
 }
 
-const WIDEST_BOX = 72;
+const WIDEST_BOX = 70;
+
+/** A narrower phone gets rows of four and three. */
+const SEVEN_FIT_FROM = 360;
 
 const WeekdayBoxes: FC<WeekdayBoxesProps> = ({ value, onChange }) => {
   const { card } = useTheme();
   const tone = useTone();
   const weekStart = usePlannerState((state) => state.settings.weekStart);
-  const width = { flexBasis: useTextWidth(SIZE.target), maxWidth: useTextWidth(WIDEST_BOX) };
+  const narrowest = useWindowDimensions().width < SEVEN_FIT_FROM ? WIDEST_BOX : SIZE.target;
+  const width = { flexBasis: useTextWidth(narrowest), maxWidth: useTextWidth(WIDEST_BOX) };
   return (
     <View role="group" aria-label={ROUTINES.repeats.weekdays} style={styles.week}>
       {namedWeekdays(weekStart).map(({ weekday, short, full }) => {

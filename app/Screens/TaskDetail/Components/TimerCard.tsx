@@ -8,6 +8,7 @@ import { TIMER } from '@Constants/strings/timer';
 import { usePlanner } from '@Contexts/PlannerProvider';
 import { useTheme } from '@Contexts/ThemeProvider';
 import { useBusy } from '@Hooks/useBusy';
+import { useTextWidth } from '@Hooks/useTextWidth';
 import { useView } from '@Hooks/useView';
 import { isPaused, totalSeconds } from '@Rules/timer';
 import { requestStart, requestStop, togglePause } from '@Services/timerControls';
@@ -23,6 +24,7 @@ interface TimerCardProps {
 const TimerCard: FC<TimerCardProps> = ({ task, goal }) => {
   const planner = usePlanner();
   const { background } = useTheme();
+  const flexBasis = useTextWidth(120);
   const [, run] = useBusy();
   const running = useView((views) => views.runningSession());
   const savedSeconds = useView((views) => totalSeconds(views.sessionsOf(task.id) ?? []));
@@ -43,7 +45,7 @@ const TimerCard: FC<TimerCardProps> = ({ task, goal }) => {
             icon={isPaused(session) ? 'play' : 'pause'}
             label={isPaused(session) ? TIMER.resume : TIMER.pause}
             onPress={() => togglePause(planner, session)}
-            style={{ backgroundColor: background }}
+            style={{ flexBasis, backgroundColor: background }}
           />
         )}
         <Button
@@ -51,6 +53,7 @@ const TimerCard: FC<TimerCardProps> = ({ task, goal }) => {
           icon={session ? 'stop' : 'play'}
           label={session ? TIMER.stop : TIMER.start}
           onPress={() => run(startOrStop)}
+          style={{ flexBasis }}
         />
       </View>
     </Card>

@@ -15,7 +15,7 @@ const part =
 
 const Unwrapped: FC<PropsWithChildren> = ({ children }) => children;
 
-const StillDigits: FC<RollingDigitsProps> = ({ digits, style }) => (
+export const StillDigits: FC<RollingDigitsProps> = ({ digits, style }) => (
   <Text allowFontScaling={false} style={style}>
     {digits}
   </Text>

@@ -2,7 +2,7 @@ import { type FC, Fragment } from 'react';
 import { Text, View } from 'react-native';
 
 import AppText, { typeStyle } from '@Components/basics/AppText';
-import { RollingDigits } from '@Components/gestures/deferredGestures';
+import { RollingDigits, StillDigits } from '@Components/gestures/deferredGestures';
 import { TIMER } from '@Constants/strings/timer';
 import { useTheme } from '@Contexts/ThemeProvider';
 import { themedStyles } from '@Hooks/themedStyles';
@@ -31,6 +31,8 @@ const TimerFace: FC<TimerFaceProps> = ({ session, savedSeconds }) => {
   const { text } = useTheme();
   const seconds = useElapsedSeconds(session);
   const reading = stopwatchName(seconds);
+  // Merely opening a task should not load the animation library.
+  const Digits = session ? RollingDigits : StillDigits;
   return (
     <View style={styles.face}>
       <View accessible role="timer" aria-label={reading}>
@@ -42,7 +44,7 @@ const TimerFace: FC<TimerFaceProps> = ({ session, savedSeconds }) => {
                   :
                 </Text>
               )}
-              <RollingDigits digits={digits} style={styles.digits} />
+              <Digits digits={digits} style={styles.digits} />
             </Fragment>
           ))}
         </View>

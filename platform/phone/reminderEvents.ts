@@ -2,6 +2,7 @@ import notifee, { type Event, EventType } from '@notifee/react-native';
 
 import { attempt } from '@Services/feedback';
 import { reconcileReminders } from '@Services/reminders';
+import { refreshWidget } from '@Services/widget';
 import { setTaskDone } from '@Store/actions/tasks';
 import type { Planner } from '@Store/planner';
 
@@ -14,6 +15,7 @@ const tick = async (planner: Planner, taskId: string): Promise<void> => {
     if (task) await setTaskDone(planner, task, true);
   });
   if (!isSaved) return;
+  await refreshWidget(planner);
   await Promise.allSettled([planner.device.notifier.cancel(taskId), reconcileReminders(planner)]);
 };
 

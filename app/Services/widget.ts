@@ -1,4 +1,4 @@
-import { widgetSnapshot } from '@Rules/widgetSnapshot';
+import { widgetDay, widgetSnapshot } from '@Rules/widgetSnapshot';
 import { tickShownCopy } from '@Store/actions/tasks';
 import type { Planner } from '@Store/planner';
 import { recordOf } from '@Sync/record';
@@ -7,6 +7,7 @@ import type { Task } from '@Types/entities';
 import type { Unsubscribe } from '@Types/subscription';
 import type { CheckOff, WidgetSnapshot } from '@Types/widget';
 import { addDays, daysFromTo } from '@Utils/days';
+import { forEachPaced } from '@Utils/forEachPaced';
 import { parseJson } from '@Utils/json';
 import { plannerDayAt } from '@Utils/wallClock';
 
@@ -32,20 +33,22 @@ export const applyCheckOff = async (
   await tickShownCopy(planner, shown, tappedAt);
 };
 
-export const readSnapshot = (planner: Planner): Promise<WidgetSnapshot> => {
+export const readSnapshot = async (planner: Planner): Promise<WidgetSnapshot> => {
   const { clock, widget } = planner.device;
-  return planner.read((views) => {
-    const { dDays, settings } = planner.store.getState();
-    // The store's own today stands still while a phone keeps the app asleep.
-    const today = plannerDayAt(clock.now(), settings.dayStartsAt);
-    const days = daysFromTo(today, addDays(today, widget.daysAhead));
-    const planned = days.flatMap((day) => {
+  const { dDays, settings } = await planner.read(planner.store.getState);
+  // The store's own today stands still while a phone keeps the app asleep.
+  const today = plannerDayAt(clock.now(), settings.dayStartsAt);
+  const days = daysFromTo(today, addDays(today, widget.daysAhead));
+  const planned = await planner.read((views) => {
+    const read = days.flatMap((day) => {
       const rings = views.ringsOn(day, 'active');
       return rings ? [{ day, rings }] : [];
     });
-    if (planned.length < days.length) return undefined;
-    return widgetSnapshot(planned, dDays, settings.dayStartsAt);
+    return read.length === days.length ? read : undefined;
   });
+  // Ids and copies are made once and then remembered. A month of them at a go would drop frames.
+  await forEachPaced(planned.slice(1), (day) => widgetDay(day, []));
+  return widgetSnapshot(planned, dDays, settings.dayStartsAt);
 };
 
 const applyAndPublish = async (planner: Planner): Promise<void> => {

@@ -1,5 +1,6 @@
 // The library calls these as plain functions and draws a bitmap: no hooks, fragments or null.
 import type { ReactElement } from 'react';
+import { PixelRatio } from 'react-native';
 import {
   FlexWidget,
   type FlexWidgetStyle,
@@ -23,6 +24,8 @@ export const CHECK_OFF = 'CHECK_OFF';
 
 const OPENS_TODAY = { clickAction: 'OPEN_URI', clickActionData: { uri: TODAY_LINK } };
 
+/** A widget can't grow with its text. */
+const LARGEST_TEXT_SCALE = 1.15;
 const MEDIUM_FROM = 250;
 const [PADDING, HEADER, FOOTER, TALLEST_ROW] = [12, 22, 18, 48];
 
@@ -41,8 +44,9 @@ const line = (text: string, fontSize: number, color: string, isBold = false): Re
     text={text}
     maxLines={1}
     truncate="END"
+    allowFontScaling={false}
     style={{
-      fontSize,
+      fontSize: Math.round(fontSize * Math.min(PixelRatio.getFontScale(), LARGEST_TEXT_SCALE)),
       color: color as HexColor,
       fontFamily: isBold ? 'FamiljenGrotesk_600SemiBold' : 'FamiljenGrotesk_500Medium',
     }}

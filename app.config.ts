@@ -21,8 +21,8 @@ const androidWidgets = {
       label: WIDGET.name,
       description: WIDGET.description,
       previewImage: './assets/widget-preview.png',
-      minWidth: '110dp',
-      minHeight: '110dp',
+      minWidth: '150dp',
+      minHeight: '150dp',
       targetCellWidth: 4,
       targetCellHeight: 2,
       resizeMode: 'horizontal|vertical',
@@ -117,6 +117,7 @@ const config: ExpoConfig = {
     './plugins/withPhoneSplash.ts',
     './plugins/withUprightPhones.ts',
     '@bacons/apple-targets',
+    ['./plugins/withAndroidModel.ts', { enabled: process.env.DAYRONDO_ANDROID_AI === '1' }],
   ],
 };
 

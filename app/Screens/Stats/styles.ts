@@ -41,8 +41,6 @@ export const styles = StyleSheet.create({
   bars: { borderRadius: 6 },
   passive: { pointerEvents: 'none' },
   axis: { flexDirection: 'row' },
-  axisPlace: { flex: 1, alignItems: 'center' },
-  axisNumber: { width: 40 },
 
   table: { gap: 0, paddingHorizontal: 6 },
   tableLine: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 6 },

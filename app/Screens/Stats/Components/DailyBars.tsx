@@ -20,6 +20,8 @@ import { dayOfMonth, firstDayOf } from '@Utils/days';
 import { styles } from '../styles';
 
 const ROOM_FOR_COUNTS = 17;
+const NUMBERED_DAYS = [1, 5, 10, 15, 20, 25, 30];
+const NUMBER_WIDTH = 34;
 
 interface DailyBarsProps {
   stats: MonthStats;
@@ -36,6 +38,7 @@ const DailyBars: FC<DailyBarsProps> = ({ stats, width, height }) => {
 
   const barName = (index: number, dayName: typeof fullDayName): string => {
     const { day = today, done = 0 } = days[index] ?? {};
+    // Named from within its own year, which the month selector shows already.
     return STATS.bar(dayName(day, day), done);
   };
   const openDay = (index: number): void => {
@@ -59,9 +62,16 @@ const DailyBars: FC<DailyBarsProps> = ({ stats, width, height }) => {
   const places = days.map(({ done }, index) => ({
     done,
     middle: (index + 0.5) * step,
-    top: floor - Math.max(4, done * unit),
+    top: floor - Math.max(7, done * unit),
   }));
   const bars = places.filter(({ done }) => done > 0);
+  // All bars are one path. Each is drawn too small, and a thick stroke rounds it out.
+  const corner = Math.min(3, thickness * 0.45);
+  const half = thickness / 2 - corner;
+  const outlines = bars.map(
+    ({ middle, top }) =>
+      `M${middle - half} ${top + corner}h${2 * half}V${floor - corner}h${-2 * half}z`,
+  );
   const dashes = places
     .filter(({ done }) => done === 0)
     .map(({ middle }) => `M${middle - thickness / 2 + 1} ${floor - 1}h${thickness - 2}`);
@@ -90,17 +100,13 @@ const DailyBars: FC<DailyBarsProps> = ({ stats, width, height }) => {
               strokeWidth={2.5}
               strokeLinecap="round"
             />
-            {bars.map(({ middle, top }) => (
-              <Rect
-                key={middle}
-                x={middle - thickness / 2}
-                y={top}
-                width={thickness}
-                height={floor - top}
-                rx={Math.min(4, thickness / 2)}
-                fill={theme.accent.ring}
-              />
-            ))}
+            <Path
+              d={outlines.join('')}
+              fill={theme.accent.ring}
+              stroke={theme.accent.ring}
+              strokeWidth={2 * corner}
+              strokeLinejoin="round"
+            />
             {hasCounts &&
               bars.map(({ middle, top, done }) => (
                 <Text
@@ -118,15 +124,17 @@ const DailyBars: FC<DailyBarsProps> = ({ stats, width, height }) => {
           </Svg>
         </View>
       </Touchable>
-      <View aria-hidden style={[styles.axis, { width }]}>
-        {days.map(({ day }, index) => (
-          <View key={day} style={styles.axisPlace}>
-            {(index === 0 || index % 5 === 4) && (
-              <AppText variant="tiny" quiet centered style={styles.axisNumber}>
-                {index + 1}
-              </AppText>
-            )}
-          </View>
+      <View aria-hidden style={styles.axis}>
+        {NUMBERED_DAYS.filter((day) => day <= days.length).map((day, index) => (
+          <AppText
+            key={day}
+            variant="tiny"
+            quiet
+            centered
+            style={{ width: NUMBER_WIDTH, left: (day - 0.5) * step - (index + 0.5) * NUMBER_WIDTH }}
+          >
+            {day}
+          </AppText>
         ))}
       </View>
     </Card>

@@ -44,7 +44,7 @@ const Cells: FC<CellsProps> = ({ figures, isHeading, children }) => (
       {figures.map((figure, column) => (
         <AppText
           key={column}
-          variant={isHeading ? 'caption' : 'label'}
+          variant={isHeading ? 'tiny' : 'label'}
           quiet={isHeading}
           style={[styles.figure, { flex: COLUMN_SHARES[column] }]}
         >
@@ -92,7 +92,7 @@ const GoalTable: FC<{ stats: MonthStats }> = ({ stats: { goals, month } }) =>
     <Card role="group" aria-label={STATS.goals} style={styles.table}>
       <View aria-hidden style={styles.tableLine}>
         <Cells isHeading figures={STATS.columns}>
-          <AppText variant="caption" quiet>
+          <AppText variant="tiny" quiet>
             {STATS.goal}
           </AppText>
         </Cells>

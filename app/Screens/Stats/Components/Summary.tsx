@@ -51,7 +51,7 @@ const Summary: FC<SummaryProps> = ({ stats, isRoomy }) => {
           )}
           {rateChange !== null && (
             <View style={styles.trend}>
-              <AppText variant={detail} color={accent.text} style={LAYOUT.shrink}>
+              <AppText variant={detail} quiet style={LAYOUT.shrink}>
                 {STATS.change(rateChange, monthBefore)}
               </AppText>
               {rateChange !== 0 && (

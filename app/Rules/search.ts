@@ -56,8 +56,9 @@ const foldedTexts = memoizeByObject((tasks: readonly Task[]) => ({
 export const matchesAmong = (tasks: readonly Task[], query: Query): Task[] => {
   const { titles, memos } = foldedTexts(tasks);
   if (query.length === 0) return [];
+  const holds = (word: RegExp, text = ''): boolean => text !== '' && word.test(text);
   return tasks.filter((_task, index) =>
-    query.every((word) => word.test(titles[index] ?? '') || word.test(memos[index] ?? '')),
+    query.every((word) => holds(word, titles[index]) || holds(word, memos[index])),
   );
 };
 

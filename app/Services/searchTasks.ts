@@ -11,7 +11,7 @@ export interface Findings {
   isComplete: boolean;
 }
 
-const LONGEST_STRETCH_MS = 16;
+const LONGEST_STRETCH_MS = 24;
 const BETWEEN_REPORTS_MS = 250;
 
 /** Of a routine's coming tasks only the next stays, with any that the user has worked on. */

@@ -27,13 +27,22 @@ const untilArrangeable = async (page, title) => {
 
 for (const [width, viewport] of Object.entries({ phone: PHONE, desktop: DESKTOP })) {
   test(`dragging and the task's menu at ${width} width`, async ({ page }) => {
+    let letPartsIn;
+    const areLetIn = new Promise((resolve) => (letPartsIn = resolve));
+    await page.route('**/{list,gesture}Parts-*.js', (route) =>
+      areLetIn.then(() => route.continue()),
+    );
     await page.setViewportSize(viewport);
     await openApp(page, '/', async (planner) => {
       await addRoutine(planner, 'R');
       for (const title of 'ABCDE') await addTask(planner, title);
       await addGoal(planner, 'Home', 'pink');
     });
+    await checkbox(page, 'E').focus();
+    letPartsIn();
     await untilArrangeable(page, 'B');
+    await expect(checkbox(page, 'E')).toBeFocused();
+
     await drag(page, button(page, 'B'), { y: -90 });
     await expectOrder(page, 'BRACDE');
     await expect(page).toHaveURL('/');

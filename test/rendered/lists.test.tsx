@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { addGoal, openPlanner, tasksOn, titlesOn } from '../support/testPlanner';
+import * as TaskFacts from '@Components/tasks/TaskFacts';
+
+import { addGoal, addTask, openPlanner, tasksOn, titlesOn } from '../support/testPlanner';
 import { fill, press, renderApp, settle } from './support/renderApp';
 
 jest.useFakeTimers();
@@ -41,4 +43,14 @@ it('adds tasks in place, keeps what a full storage refuses, and finds them', asy
   await settle();
   expect(screen.getByRole('checkbox', { name: 'Résumé' })).toBeOnTheScreen();
   expect(screen.getByText('Study · Mon 11 Jan')).toBeOnTheScreen();
+});
+
+it('draws only the ticked row again', async () => {
+  const drawn = jest.spyOn(TaskFacts, 'default');
+  const planner = await openPlanner();
+  for (const title of ['Read', 'Write', 'Call']) await addTask(planner, title);
+  await renderApp(planner);
+  drawn.mockClear();
+  await press('Write', 'checkbox');
+  expect(new Set(drawn.mock.calls.map(([{ task }]) => task.title))).toEqual(new Set(['Write']));
 });

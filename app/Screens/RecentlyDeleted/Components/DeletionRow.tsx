@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import AppText from '@Components/basics/AppText';
@@ -25,6 +25,8 @@ const DeletionRow = memo(function DeletionRow({ deletion }: { deletion: Deletion
   const theme = useTheme();
   const goals = usePlannerState((state) => state.goals);
   const [isBusy, run] = useBusy();
+  // The row goes at once: with thousands of deletions, reading the list again takes a moment.
+  const [restored, setRestored] = useState<Deletion>();
   const { record, alongWith, keptUntil } = deletion;
   const { icon, name, color, details } = describeDeletion(deletion, goals, useToday());
   const { taskId } = record.data;
@@ -33,9 +35,11 @@ const DeletionRow = memo(function DeletionRow({ deletion }: { deletion: Deletion
 
   const restore = async (): Promise<void> => {
     if (await attempt(() => restoreRecords(planner, [record, ...alongWith]))) {
+      setRestored(deletion);
       showToast({ message: DELETED.restored(name) });
     }
   };
+  if (restored === deletion) return null;
 
   return (
     <Card style={DELETED_STYLES.row}>

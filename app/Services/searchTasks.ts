@@ -12,6 +12,7 @@ export interface Findings {
 }
 
 const LONGEST_STRETCH_MS = 24;
+const TASKS_BETWEEN_CLOCK_CHECKS = 100;
 const BETWEEN_REPORTS_MS = 250;
 
 /** Of a routine's coming tasks only the next stays, with any that the user has worked on. */
@@ -34,6 +35,14 @@ export const searchTasks = async (
   views.wholeHistory();
 
   let breathedAt = performance.now();
+  let unchecked = 0;
+  const isOutOfBreath = (coming: readonly Task[]): boolean => {
+    unchecked += coming.length + 1;
+    if (unchecked < TASKS_BETWEEN_CLOCK_CHECKS) return false;
+    unchecked = 0;
+    return performance.now() - breathedAt > LONGEST_STRETCH_MS;
+  };
+
   let reported = { at: -Infinity, count: 0 };
   const reportSoFar = (isComplete: boolean): void => {
     const at = performance.now();
@@ -47,7 +56,7 @@ export const searchTasks = async (
   for (const month of [...views.monthsInUse()].reverse()) {
     for (const day of [...daysOfMonth(month)].reverse()) {
       let tasks = views.tasksOn(day);
-      if (!tasks || performance.now() - breathedAt > LONGEST_STRETCH_MS) {
+      if (!tasks || isOutOfBreath(tasks)) {
         reportSoFar(false);
         await breathe();
         tasks = await planner.read(() => views.tasksOn(day));

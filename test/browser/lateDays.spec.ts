@@ -42,7 +42,7 @@ for (const [width, viewport] of Object.entries({ phone: PHONE, desktop: DESKTOP 
     test('Day starts at keeps the small hours on the day before', async ({ page }) => {
       await page.clock.setSystemTime(new Date('2027-01-09T01:00Z'));
       await openApp(page, '/settings', (planner) => addTask(planner, 'Read'));
-      await button(page, /^Day starts at/).click();
+      await button(page, /^Day starts at/).press('Enter');
       await radio(page, '04:00').click();
       await expect(button(page, 'Day starts at 04:00')).toBeVisible();
 

@@ -10,7 +10,8 @@ import { MAX_TEXT_SCALE, TYPE } from '../basics/AppText';
 
 interface BareInputProps extends TextInputProps {
   ref: Ref<TextInput>;
-  onEscape(): void;
+  /** Takes the place of what Escape would do to the screen. */
+  onEscape?(): void;
 }
 
 /** One line of input with no box or label, for a row that draws its own and shows the focus. */
@@ -23,9 +24,12 @@ const BareInput: FC<BareInputProps> = ({ onEscape, ...props }) => {
       placeholderTextColor={theme.quiet}
       cursorColor={useTone().ring}
       keyboardAppearance={theme.isDark ? 'dark' : 'light'}
-      onKeyPress={({ nativeEvent }) => {
+      onKeyPress={(event) => {
+        const { nativeEvent } = event;
         const isComposing = 'isComposing' in nativeEvent && nativeEvent.isComposing;
-        if (nativeEvent.key === 'Escape' && !isComposing) onEscape();
+        if (nativeEvent.key !== 'Escape' || isComposing || !onEscape) return;
+        event.preventDefault();
+        onEscape();
       }}
       {...props}
       style={[TYPE.body, useStyles().input]}

@@ -39,12 +39,12 @@ const MovableRow = memo(function MovableRow({ task, list, hasRoomForTools }: Mov
         return false;
       }}
       style={[
-        hasRoomForTools && styles.roomy,
+        (hasRoomForTools || isAttended) && styles.roomy,
         isLifted && styles.lifted,
         shift !== undefined && { transform: [{ translateY: isLifted ? shift : eased }] },
       ]}
     >
-      {isLifted && <RowBacking isRaised />}
+      {isLifted && <RowBacking />}
       <TaskRow task={task} menu="onCard" />
       {wasReached && <RowTools task={task} isShown={isAttended} hasRoom={hasRoomForTools} />}
     </View>

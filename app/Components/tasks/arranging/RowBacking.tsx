@@ -5,11 +5,9 @@ import { FIXED_COLORS, RADIUS } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeProvider';
 import { useTone } from '@Contexts/ToneProvider';
 
-/** The card's own colour made opaque, for whatever lies over a row. */
-const RowBacking: FC<{ isRaised?: boolean }> = ({ isRaised }) => (
-  <View
-    style={[styles.layer, isRaised && styles.raised, { backgroundColor: useTheme().background }]}
-  >
+/** The card's own colour made opaque, for a row that is dragged over the others. */
+const RowBacking: FC = () => (
+  <View style={[styles.layer, styles.raised, { backgroundColor: useTheme().background }]}>
     <View style={[styles.layer, { backgroundColor: useTone().tint }]} />
   </View>
 );

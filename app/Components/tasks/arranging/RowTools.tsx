@@ -8,14 +8,13 @@ import type { Task } from '@Types/entities';
 import Icon from '../../basics/Icon';
 import IconButton from '../../basics/IconButton';
 import { openTaskMenu } from '../TaskMenuHost';
-import RowBacking from './RowBacking';
 import { DRAG_HANDLERS } from './rowDrag';
 
 interface RowToolsProps {
   task: Task;
   /** While hidden the button stays in the page, so that its menu can hand the focus back. */
   isShown: boolean;
-  /** Without room there is no grip, and the button lies over the end of the row. */
+  /** The grip stands beside the card, where a narrow window has no room. */
   hasRoom: boolean;
 }
 
@@ -35,7 +34,6 @@ const RowTools: FC<RowToolsProps> = ({ task, isShown, hasRoom }) => {
         </View>
       )}
       <View style={[styles.side, styles.end, hidden]}>
-        {!hasRoom && <RowBacking />}
         <IconButton
           icon="ellipsis-horizontal"
           size={19}

@@ -9,7 +9,6 @@ import { MAX_LENGTH } from '@Constants/limits';
 import { COMMON, SCREEN_NAMES } from '@Constants/strings/common';
 import { SEARCH } from '@Constants/strings/search';
 import { useTheme } from '@Contexts/ThemeProvider';
-import { useGoBack } from '@Hooks/useGoBack';
 
 import { useSearchStyles } from '../styles';
 
@@ -21,7 +20,6 @@ interface SearchFieldProps {
 const SearchField: FC<SearchFieldProps> = ({ text, onChange }) => {
   const styles = useSearchStyles();
   const { quiet } = useTheme();
-  const goBack = useGoBack();
   const input = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const clear = (): void => {
@@ -43,7 +41,7 @@ const SearchField: FC<SearchFieldProps> = ({ text, onChange }) => {
         autoCorrect={false}
         enterKeyHint="search"
         onChangeText={onChange}
-        onEscape={text ? clear : goBack}
+        onEscape={text ? clear : undefined}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
       />

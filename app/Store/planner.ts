@@ -59,6 +59,7 @@ export const createPlanner = (device: Device): Planner => {
     today: dayNow(),
     revision: 0,
     setAside: 0,
+    isStorageKept: true,
     clouds: [],
     syncControls: null,
   }));

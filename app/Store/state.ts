@@ -16,6 +16,8 @@ export interface PlannerState {
   revision: number;
   /** How many unreadable records have been set aside. */
   setAside: number;
+  /** False once a browser has declined to keep the storage for good. */
+  isStorageKept: boolean;
   /** Empty and null until the sync service has started. */
   clouds: readonly CloudStatus[];
   syncControls: SyncControls | null;

@@ -33,7 +33,7 @@ const DevPanel: FC = () => {
           <NotifierSection />
           <AiReportSection />
           <CloudSection />
-          <WidgetSection />
+          <WidgetSection onOpenApp={() => setIsOpen(false)} />
         </Dialog>
       )}
     </View>

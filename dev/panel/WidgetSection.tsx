@@ -21,7 +21,7 @@ const SIZES = [
 const dayShown = (): WidgetDay | undefined => devDevice.widget.shownAt(devDevice.clock.now());
 
 interface WidgetSectionProps {
-  onOpenApp?(): void;
+  onOpenApp(): void;
 }
 
 /** The open panel plays the home screen, so closing it is coming back to the app. */
@@ -42,7 +42,7 @@ const WidgetSection: FC<WidgetSectionProps> = ({ onOpenApp }) => {
 
   const openToday = (): void => {
     goToToday();
-    onOpenApp?.();
+    onOpenApp();
   };
 
   return (

@@ -15,6 +15,19 @@ export const typeStyle = (points: number, weight: keyof typeof FONTS = 'medium')
       }
     : { fontFamily: FONTS[weight], fontSize: points };
 
+const CRAMPED_TEXT_SCALE = 1.25;
+
+/** For labels in a row of fixed columns, which would run into each other at twice their size. */
+export const crampedText = (points: number): TextProps => ({
+  maxFontSizeMultiplier: CRAMPED_TEXT_SCALE,
+  style: {
+    fontSize: Platform.select<unknown>({
+      web: `min(${points / 16}rem, ${points * CRAMPED_TEXT_SCALE}px)`,
+      default: points,
+    }) as number,
+  },
+});
+
 export const TYPE = StyleSheet.create({
   title: typeStyle(24),
   heading: typeStyle(20),
@@ -50,7 +63,8 @@ const AppText: FC<AppTextProps> = ({
       {...props}
       style={[
         TYPE[variant],
-        quiet ? styles.quiet : styles.plain,
+        styles.plain,
+        quiet && styles.quiet,
         centered && styles.centered,
         color !== undefined && { color },
         style,
@@ -60,7 +74,8 @@ const AppText: FC<AppTextProps> = ({
 };
 
 const useStyles = themedStyles((theme) => ({
-  plain: { color: theme.text },
+  // In a browser a long word would otherwise push its row wider instead of breaking.
+  plain: { minWidth: 0, color: theme.text },
   quiet: { color: theme.quiet },
   centered: { textAlign: 'center' },
 }));

@@ -11,11 +11,13 @@ import type { TimeOfDay } from '@Types/time';
 import { instantOf, timePart, wallTimeAt } from '@Utils/wallClock';
 
 import Button from '../basics/Button';
+import type { IconName } from '../basics/Icon';
 import Dialog from '../overlays/Dialog';
 import PickerButton from './PickerButton';
 
 export interface TimeInputProps {
   label: string;
+  icon?: IconName;
   value: TimeOfDay | null;
   placeholder?: string;
   onChange(time: TimeOfDay | null): void;
@@ -26,7 +28,13 @@ const asDate = (time: TimeOfDay): Date => new Date(instantOf(`2020-01-15T${time}
 
 const asTime = (date: Date): TimeOfDay => timePart(wallTimeAt(date.getTime()));
 
-const TimeInput: FC<TimeInputProps> = ({ label, value, placeholder, onChange }) => {
+const TimeInput: FC<TimeInputProps> = ({
+  label,
+  icon = 'notifications-outline',
+  value,
+  placeholder,
+  onChange,
+}) => {
   const { clock, shell } = usePlanner().device;
   const { isDark } = useTheme();
   const timeName = useTimeName();
@@ -46,7 +54,7 @@ const TimeInput: FC<TimeInputProps> = ({ label, value, placeholder, onChange }) 
     <>
       <PickerButton
         label={label}
-        icon="time-outline"
+        icon={icon}
         value={value && timeName(value)}
         placeholder={placeholder}
         onPress={open}

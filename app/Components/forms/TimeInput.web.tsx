@@ -19,11 +19,16 @@ const BARE: CSSProperties = {
   background: 'none',
 };
 
-const TimeInput: FC<TimeInputProps> = ({ label, value, onChange }) => {
+const TimeInput: FC<TimeInputProps> = ({
+  label,
+  icon = 'notifications-outline',
+  value,
+  onChange,
+}) => {
   const theme = useTheme();
   return (
     <View style={useFieldStyles().content}>
-      <Icon name="time-outline" color={useTone().text} />
+      <Icon name={icon} color={useTone().text} />
       <input
         type="time"
         aria-label={label}

@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { SIZE } from '@Constants/theme';
 
-import AppText from '../basics/AppText';
+import AppText, { crampedText } from '../basics/AppText';
 import { useColumn } from './useColumn';
+
+const TITLE_TEXT = crampedText(24);
 
 interface HeaderBarProps {
   title: string;
@@ -20,7 +22,13 @@ const HeaderBar: FC<HeaderBarProps> = ({ title, color, sideButtons, left, right 
   return (
     <View style={[useColumn(), styles.bar]}>
       <View style={side}>{left}</View>
-      <AppText variant="title" headingLevel={1} centered color={color} style={styles.title}>
+      <AppText
+        {...TITLE_TEXT}
+        headingLevel={1}
+        centered
+        color={color}
+        style={[TITLE_TEXT.style, styles.title]}
+      >
         {title}
       </AppText>
       <View style={[side, styles.right]}>{right}</View>

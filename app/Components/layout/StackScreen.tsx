@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type FC, type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COMMON } from '@Constants/strings/common';
@@ -14,6 +14,7 @@ import type { GoalColor } from '@Types/entities';
 import IconButton from '../basics/IconButton';
 import { LAYOUT } from '../basics/layoutStyles';
 import HeaderBar from './HeaderBar';
+import ScrollArea from './ScrollArea';
 import { useColumn } from './useColumn';
 
 interface StackScreenProps {
@@ -75,12 +76,7 @@ const StackScreen: FC<StackScreenProps> = ({
         {holdsList ? (
           children
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[column, styles.content]}
-          >
-            {children}
-          </ScrollView>
+          <ScrollArea contentContainerStyle={[column, styles.content]}>{children}</ScrollArea>
         )}
         {footer && <View style={[column, LAYOUT.wrap, styles.footer]}>{footer}</View>}
         <View style={{ height: bottom }} />

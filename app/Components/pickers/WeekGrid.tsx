@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import type { Day } from '@Types/time';
 import { spellDay } from '@Utils/days';
 
-import AppText from '../basics/AppText';
+import AppText, { crampedText } from '../basics/AppText';
+
+const WEEKDAY_TEXT = crampedText(13.5);
 
 interface WeekGridProps {
   weeks: readonly (readonly Day[])[];
@@ -17,16 +19,11 @@ const WeekGrid: FC<WeekGridProps> = ({ weeks, rowGap, renderDay }) => (
   <View>
     <View aria-hidden style={styles.week}>
       {weeks[0]?.map((day, column) => (
-        <AppText
-          key={column}
-          variant="caption"
-          quiet
-          centered
-          numberOfLines={1}
-          style={styles.name}
-        >
-          {spellDay(day, 'ddd')}
-        </AppText>
+        <View key={column} style={styles.name}>
+          <AppText quiet centered {...WEEKDAY_TEXT}>
+            {spellDay(day, 'ddd')}
+          </AppText>
+        </View>
       ))}
     </View>
     {weeks.map((week, row) => (

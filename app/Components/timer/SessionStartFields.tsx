@@ -38,6 +38,7 @@ const SessionStartFields: FC<SessionStartFieldsProps> = ({ control, opened }) =>
         rules={{ required: FORMS.required(SESSIONS.startTime), validate: checkStart }}
         render={({ field: { value, onChange }, fieldState }) => (
           <TimeField
+            icon="time-outline"
             isRequired
             label={SESSIONS.startTime}
             value={value}

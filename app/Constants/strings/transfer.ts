@@ -62,6 +62,7 @@ export const BACKUP = {
   saveLine: 'Everything in one file',
   saving: 'Making the backup',
   saveFailed: 'The backup could not be made. Try again.',
+  invitation: 'Bring a backup in',
   intro:
     'Restoring merges a backup with what is on this device. Nothing is duplicated or erased, and anything you have edited since stays as it is.',
   reading: 'Reading the backup',

@@ -11,6 +11,7 @@ import ShortcutList from './ShortcutList';
 /** What makes a browser tab a desktop app: shortcuts, updates and storage that lasts. */
 const DeskSupport: FC = () => {
   const planner = usePlanner();
+  const { store } = planner;
   const { desk } = planner.device;
   const hasRecords = usePlannerState((state) => state.goals.length + state.dDays.length > 0);
   const [showsShortcuts, setShowsShortcuts] = useState(false);
@@ -19,8 +20,9 @@ const DeskSupport: FC = () => {
 
   // Firefox puts this question to the user, so it waits until there is something to keep.
   useEffect(() => {
-    if (hasRecords) void desk?.keepStorage();
-  }, [desk, hasRecords]);
+    if (hasRecords)
+      void desk?.keepStorage().then((isStorageKept) => store.setState({ isStorageKept }));
+  }, [desk, store, hasRecords]);
 
   useEffect(() => {
     const run = (): void => {

@@ -1,7 +1,7 @@
 import type { FC } from 'react';
 import { Platform } from 'react-native';
 
-import AppText from '@Components/basics/AppText';
+import AppText, { crampedText } from '@Components/basics/AppText';
 import Icon from '@Components/basics/Icon';
 import Touchable from '@Components/basics/Touchable';
 import type { SIDEBAR_PAGES, TABS } from '@Constants/destinations';
@@ -33,7 +33,7 @@ const Destination: FC<DestinationProps> = ({ icon, label, isCurrent, inBar, onPr
       style={inBar ? styles.barItem : [styles.sidebarItem, isCurrent && styles.currentSidebarItem]}
     >
       <Icon name={isCurrent ? icon : `${icon}-outline`} size={inBar ? 23 : 20} color={color} />
-      <AppText variant={inBar ? 'tiny' : 'body'} color={color}>
+      <AppText {...(inBar && crampedText(12))} color={color}>
         {label}
       </AppText>
     </Touchable>

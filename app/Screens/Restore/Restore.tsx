@@ -2,6 +2,7 @@ import { type FC, useState } from 'react';
 
 import AppText from '@Components/basics/AppText';
 import Button from '@Components/basics/Button';
+import EmptyState from '@Components/basics/EmptyState';
 import Notice, { type NoticeProps } from '@Components/basics/Notice';
 import ProgressBar from '@Components/basics/ProgressBar';
 import CheckRow from '@Components/forms/CheckRow';
@@ -87,9 +88,13 @@ const Restore: FC = () => {
           onChange={setBringBack}
         />
       )}
-      <AppText variant="label" quiet>
-        {BACKUP.intro}
-      </AppText>
+      {chosen ? (
+        <AppText variant="label" quiet>
+          {BACKUP.intro}
+        </AppText>
+      ) : (
+        <EmptyState icon="push-outline" title={BACKUP.invitation} line={BACKUP.intro} />
+      )}
     </StackScreen>
   );
 };

@@ -22,7 +22,7 @@ const Search: FC = () => {
         <SearchField text={text} onChange={setText} />
         <AppText
           role="status"
-          aria-busy={!isComplete}
+          aria-busy={query.length > 0 && !isComplete}
           variant="caption"
           quiet
           style={useSearchStyles().count}

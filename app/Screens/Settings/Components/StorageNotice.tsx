@@ -1,26 +1,20 @@
-import { type FC, useEffect, useState } from 'react';
+import type { FC } from 'react';
 
 import Button from '@Components/basics/Button';
 import Notice from '@Components/basics/Notice';
 import { DESK } from '@Constants/strings/desk';
-import { usePlanner } from '@Contexts/PlannerProvider';
 import { usePlannerState } from '@Hooks/usePlannerState';
 
 import { useSaveBackup } from '../hooks/useSaveBackup';
 
 /** Speaks up when the only copy of the records is one that the browser may clear. */
 const StorageNotice: FC = () => {
-  const { desk } = usePlanner().device;
   const isOnlyCopy = usePlannerState(
     ({ goals, clouds, syncControls }) =>
       goals.length > 0 && syncControls !== null && !clouds.some(({ connected }) => connected),
   );
-  const [isKept, setIsKept] = useState(true);
+  const isKept = usePlannerState((state) => state.isStorageKept);
   const [progress, save] = useSaveBackup();
-
-  useEffect(() => {
-    if (isOnlyCopy) void desk?.keepStorage().then(setIsKept);
-  }, [desk, isOnlyCopy]);
 
   if (isKept || !isOnlyCopy) return null;
   return (

@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 
 import { button } from './fixtures';
 
@@ -12,5 +12,9 @@ export const chooseFile = async (page, { name, contents }) => {
     page.waitForEvent('filechooser'),
     button(page, 'Choose file').click(),
   ]);
-  await chooser.setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(contents) });
+  // From disk: Playwright would decode a buffer inside the page, and freeze it.
+  const folder = `test-results/chosen-${process.pid}`;
+  await mkdir(folder, { recursive: true });
+  await writeFile(`${folder}/${name}`, Buffer.from(contents));
+  await chooser.setFiles(`${folder}/${name}`);
 };

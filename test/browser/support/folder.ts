@@ -14,16 +14,15 @@ export const filesInFolder = (page) =>
     return files;
   });
 
+export const fillFolder = (page, files) =>
+  page.evaluate(async (entries) => {
+    const folder = await window.showDirectoryPicker();
+    for (const [name, contents] of entries) {
+      const stream = await (await folder.getFileHandle(name, { create: true })).createWritable();
+      await stream.write(contents);
+      await stream.close();
+    }
+  }, Object.entries(files));
+
 /** Does what a folder's own sync program would. */
-export const copyFolder = async (from, to) =>
-  to.evaluate(
-    async (files) => {
-      const folder = await window.showDirectoryPicker();
-      for (const [name, contents] of Object.entries(files)) {
-        const stream = await (await folder.getFileHandle(name, { create: true })).createWritable();
-        await stream.write(contents);
-        await stream.close();
-      }
-    },
-    await filesInFolder(from),
-  );
+export const copyFolder = async (from, to) => fillFolder(to, await filesInFolder(from));

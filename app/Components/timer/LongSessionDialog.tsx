@@ -31,9 +31,10 @@ interface LongSessionDialogProps {
 /** Closing it without an answer leaves the timer as it is. */
 const LongSessionDialog: FC<LongSessionDialogProps> = ({ session, nextTask }) => {
   const planner = usePlanner();
-  const title = useView((views) => views.task(session.taskId)?.title);
+  const task = useView((views) => views.task(session.taskId));
   // The time taken to answer is not counted.
   const [counted] = useState(() => secondsAt(session, planner.device.clock.now()));
+  const length = durationName(counted);
   const [isShortening, setIsShortening] = useState(false);
   const [isSaving, run] = useBusy();
   const { control, handleSubmit, setError, formState } = useForm({
@@ -51,8 +52,9 @@ const LongSessionDialog: FC<LongSessionDialogProps> = ({ session, nextTask }) =>
   const shorten = handleSubmit(async (values) => {
     const { seconds } = inputOf(values, session);
     if (seconds <= counted) await answer(() => stopTimer(planner, session, seconds));
-    else setError('root', { message: LONG_SESSION.notShorter(durationName(counted)) });
+    else setError('root', { message: LONG_SESSION.notShorter(length) });
   });
+  if (task === undefined) return null;
 
   return (
     <Dialog title={LONG_SESSION.title} onClose={closeLongSessionQuestion}>
@@ -65,7 +67,9 @@ const LongSessionDialog: FC<LongSessionDialogProps> = ({ session, nextTask }) =>
         </>
       ) : (
         <LongSessionChoices
-          question={LONG_SESSION.ran(durationName(counted), title)}
+          question={
+            task ? LONG_SESSION.ran(length, task.title) : LONG_SESSION.ranForDeleted(length)
+          }
           onKeep={() => answer(() => stopTimer(planner, session, counted))}
           onShorten={() => setIsShortening(true)}
           onDiscard={() => answer(() => discardTimer(planner, session))}

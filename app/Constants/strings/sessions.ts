@@ -15,8 +15,10 @@ export const SESSIONS = {
 
 export const LONG_SESSION = {
   title: `Over ${LONG_SESSION_HOURS} hours`,
-  ran: (length: string, title?: string) =>
-    `The timer${title ? ` for “${title}”` : ''} has counted ${length}. Keep all of it?`,
+  ran: (length: string, title: string) =>
+    `The timer for “${title}” has counted ${length}. Keep all of it?`,
+  ranForDeleted: (length: string) =>
+    `The timer for a deleted task had counted ${length}. Keep that, in case you restore the task?`,
   entered: (length: string) => `This session would last ${length}. Keep all of it?`,
   keep: 'Keep',
   shorten: 'Shorten',

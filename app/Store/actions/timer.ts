@@ -45,20 +45,18 @@ const overtakenEnds = ({ views }: Planner): Edit[] =>
 
 /**
  * Ends this task's timer along with a tick or a deletion. A session of over 12 hours is only
- * paused by a tick: it may not be saved until the user has been asked.
+ * paused: it may not be saved until the user has been asked.
  */
 export const timerEndsFor = (
   planner: Planner,
   taskId: string,
-  cause: 'tick' | 'deletion',
+  _cause: 'tick' | 'deletion',
   at: Instant,
 ): Edit[] => {
   const running = planner.views.runningSession();
   if (running?.taskId !== taskId) return [];
   const decide = (stored: TimerSession): Partial<SessionTimes> =>
-    cause === 'tick' && isLong(secondsAt(stored, at))
-      ? { pauses: pausedAt(stored, at) }
-      : stoppedAt(stored, at);
+    isLong(secondsAt(stored, at)) ? { pauses: pausedAt(stored, at) } : stoppedAt(stored, at);
   return [...overtakenEnds(planner), whileRunning(running, decide, 'weak')];
 };
 

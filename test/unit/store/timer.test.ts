@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@Constants/durations';
 import { isPaused, secondsAt, secondsCounter } from '@Rules/timer';
+import { longSessionStore, requestStart } from '@Services/timerControls';
 import { deleteTask, setTaskDone } from '@Store/actions/tasks';
 import {
   addSession,
@@ -75,6 +76,19 @@ it('only pauses a session of over 12 hours on a tick, so that it can be shortene
   expect(isPaused(running())).toBe(true);
   await stopTimer(planner, running(), 40 * 60);
   expect(await minutesOf(task)).toEqual([40]);
+});
+
+it('saves no session of over 12 hours unasked when its task is deleted', async () => {
+  await startTimer(planner, task);
+  pass(13 * 60);
+  const undo = await deleteTask(planner, task);
+  pass(60);
+  const nextTask = await addTask(planner, 'Write');
+  await requestStart(planner, nextTask);
+  expect(longSessionStore.getState().question).toEqual({ sessionId: running().id, nextTask });
+  await undo();
+  expect(await sessionsOf(task)).toMatchObject([{ endedAt: null }]);
+  expect(secondsAt(running(), planner.device.clock.now())).toBe(13 * 60 * 60);
 });
 
 it('never counts below zero when the clock is set back', async () => {

@@ -8,9 +8,11 @@ import { SCREEN_NAMES } from '@Constants/strings/common';
 import { ROUTINES } from '@Constants/strings/routines';
 import { usePlannerState } from '@Hooks/usePlannerState';
 import { useToday } from '@Hooks/useToday';
+import { useView } from '@Hooks/useView';
 import { goalOf, inGoalOrder } from '@Rules/goals';
 import { nextDayOf } from '@Rules/routines';
 import type { ScreenProps } from '@Types/navigation';
+import { addDays } from '@Utils/days';
 
 import RoutineRow, { type RoutineRowProps } from './Components/RoutineRow';
 
@@ -19,12 +21,18 @@ const renderRow = (row: RoutineRowProps): ReactNode => <RoutineRow key={row.rout
 const Routines: FC<ScreenProps<'Routines'>> = ({ navigation }) => {
   const today = useToday();
   const goals = usePlannerState((state) => state.goals);
+  const todaysTasks = useView((views) => views.tasksOn(today));
+  const tomorrow = addDays(today, 1);
+  const isOverForToday = (routineId: string): boolean =>
+    todaysTasks?.every((task) => task.routineId !== routineId || task.done) ?? false;
   const rows = usePlannerState((state) => state.routines)
     .map((routine) => ({ routine, goal: goalOf(goals, routine.goalId) }))
     .sort((a, b) => inGoalOrder(a.goal, b.goal))
     .map(({ routine, goal }) => ({
       routine,
-      nextDay: goal.archived ? undefined : nextDayOf(routine, today),
+      nextDay: goal.archived
+        ? undefined
+        : nextDayOf(routine, isOverForToday(routine.id) ? tomorrow : today),
     }));
   const idle = rows.filter(({ nextDay }) => !nextDay);
   const add = { label: ROUTINES.newRoutine, onPress: () => navigation.navigate('RoutineEditor') };

@@ -45,6 +45,15 @@ test('the timer leaves out a pause, survives a restart, and its session can be e
   await expect(text(page, 'No time recorded yet')).toBeVisible();
   await button(page, 'Undo').click();
   await expect(text(page, '1 h 09 min in total')).toBeVisible();
+
+  await button(page, 'Add a session').click();
+  await field(page, 'Hours').fill('1');
+  await field(page, 'Hours').fill('2');
+  await expect(field(page, 'Start time')).toHaveValue(/^14:3/);
+  await field(page, 'Start time').fill('11:00');
+  await field(page, 'Minutes').fill('0');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Today, 11:00 2 h 00 min')).toBeVisible();
 });
 
 test('every way to a session of over 12 hours asks first', async ({ page }) => {

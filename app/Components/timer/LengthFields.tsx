@@ -7,17 +7,16 @@ import { useTextWidth } from '@Hooks/useTextWidth';
 
 import { LAYOUT } from '../basics/layoutStyles';
 import TextField from '../forms/TextField';
-import { checkAmount, type SessionValues } from './sessionValues';
-
-const UNITS = ['hours', 'minutes', 'seconds'] as const;
+import { checkAmount, type SessionValues, UNITS } from './sessionValues';
 
 interface LengthFieldsProps {
   control: Control<SessionValues>;
   autoFocus?: boolean;
+  onChange?(): void;
   onSubmit(): void;
 }
 
-const LengthFields: FC<LengthFieldsProps> = ({ control, autoFocus, onSubmit }) => {
+const LengthFields: FC<LengthFieldsProps> = ({ control, autoFocus, onChange, onSubmit }) => {
   const width = useTextWidth(72);
   return (
     <View style={LAYOUT.wrap}>
@@ -29,7 +28,7 @@ const LengthFields: FC<LengthFieldsProps> = ({ control, autoFocus, onSubmit }) =
             control={control}
             name={unit}
             label={SESSIONS.units[unit]}
-            rules={{ validate: checkAmount }}
+            rules={{ validate: checkAmount, onChange }}
             autoFocus={autoFocus && unit === 'hours'}
             onSubmitEditing={onSubmit}
           />

@@ -1,19 +1,15 @@
 import { type FC, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { SECOND_MS } from '@Constants/durations';
 import { COMMON } from '@Constants/strings/common';
 import { LONG_SESSION, SESSIONS } from '@Constants/strings/sessions';
 import { usePlanner } from '@Contexts/PlannerProvider';
 import { useBusy } from '@Hooks/useBusy';
 import { isLong } from '@Rules/timer';
 import { attempt } from '@Services/feedback';
-import { addSession, deleteSession, editSession, type SessionInput } from '@Store/actions/timer';
-import type { Planner } from '@Store/planner';
+import { addSession, deleteSession, editSession } from '@Store/actions/timer';
 import type { Task, TimerSession } from '@Types/entities';
 import { durationName } from '@Utils/durationNames';
-import { instantOf, timePart, wallTimeAt } from '@Utils/wallClock';
 
 import Button from '../basics/Button';
 import { LAYOUT } from '../basics/layoutStyles';
@@ -23,19 +19,7 @@ import Dialog from '../overlays/Dialog';
 import LengthFields from './LengthFields';
 import LongSessionChoices from './LongSessionChoices';
 import SessionStartFields from './SessionStartFields';
-import { inputOf, valuesOf } from './sessionValues';
-
-const SUGGESTED_SECONDS = 30 * 60;
-
-/** The last half hour, or that time of day on the date of an earlier task. */
-const suggestionFor = ({ device, store }: Planner, { date }: Task): SessionInput => {
-  const recently = device.clock.now() - SUGGESTED_SECONDS * SECOND_MS;
-  const startedAt =
-    date && date < store.getState().today
-      ? instantOf(`${date}T${timePart(wallTimeAt(recently))}`)
-      : recently;
-  return { startedAt, seconds: SUGGESTED_SECONDS };
-};
+import { useSessionForm } from './useSessionForm';
 
 interface SessionDialogProps {
   task: Task;
@@ -46,11 +30,10 @@ interface SessionDialogProps {
 
 const SessionDialog: FC<SessionDialogProps> = ({ task, session, onClose }) => {
   const planner = usePlanner();
-  const [opened] = useState(() => session ?? suggestionFor(planner, task));
-  const { control, handleSubmit, getValues } = useForm({ defaultValues: valuesOf(opened) });
+  const { form, opened, entered, followLength } = useSessionForm(task, session);
+  const { control, handleSubmit } = form;
   const [step, setStep] = useState<'entering' | 'asking' | 'shortening' | 'failed'>('entering');
   const [isSaving, run] = useBusy();
-  const entered = (): SessionInput => inputOf(getValues(), opened);
 
   const write = (): Promise<void> =>
     session ? editSession(planner, session, entered()) : addSession(planner, task, entered());
@@ -79,7 +62,12 @@ const SessionDialog: FC<SessionDialogProps> = ({ task, session, onClose }) => {
   return (
     <Dialog title={session ? SESSIONS.editSession : SESSIONS.newSession} onClose={onClose}>
       <SessionStartFields control={control} opened={opened} />
-      <LengthFields control={control} autoFocus={step === 'shortening'} onSubmit={submit} />
+      <LengthFields
+        control={control}
+        autoFocus={step === 'shortening'}
+        onChange={followLength}
+        onSubmit={submit}
+      />
       {step === 'failed' && <Notice isProblem message={COMMON.notSaved} />}
       <View style={LAYOUT.wrap}>
         {session && (

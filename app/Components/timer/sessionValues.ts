@@ -7,6 +7,8 @@ import { dayPart, instantOf, timePart, wallTimeAt } from '@Utils/wallClock';
 
 const LARGEST_AMOUNT = 9999;
 
+export const UNITS = ['hours', 'minutes', 'seconds'] as const;
+
 export interface SessionValues {
   day: Day;
   time: TimeOfDay | null;

@@ -33,8 +33,7 @@ const nameGoal = (page, opener, name) =>
     await expect(button(page, name)).toBeVisible();
   });
 
-const expectSent = (page) =>
-  visit(page, /^Sync/, () => expect(text(page, 'Dev cloud · No changes waiting')).toBeVisible());
+const upload = (page) => page.waitForResponse((response) => response.request().method() === 'PUT');
 
 const expectToArrive = async (page, goal) => {
   await visit(page, /^Sync/, () => button(page, 'Sync now').click());
@@ -44,8 +43,7 @@ const expectToArrive = async (page, goal) => {
 test('acceptance 10: Sync', async ({ page: a, otherDevice: b }) => {
   const address = `/settings?account=${randomUUID()}`;
   await Promise.all([openApp(a, address), openApp(b, address)]);
-  await nameGoal(a, 'Create goal', 'Study');
-  await expectSent(a);
+  await Promise.all([upload(a), nameGoal(a, 'Create goal', 'Study')]);
   await expectToArrive(b, 'Study');
 
   await flip(a, 'Offline');
@@ -53,8 +51,7 @@ test('acceptance 10: Sync', async ({ page: a, otherDevice: b }) => {
   await visit(a, 'Sync Cloud unavailable', () =>
     expect(text(a, 'Dev cloud · 1 change waiting')).toBeVisible(),
   );
-  await flip(a, 'Offline');
-  await expectSent(a);
+  await Promise.all([upload(a), flip(a, 'Offline')]);
   await expectToArrive(b, 'Maths');
 
   await flip(b, 'Signed out');

@@ -51,7 +51,7 @@ export const createCloudLink = (
   let queued: { errands: Set<Errand>; done: Promise<void> } | undefined;
   let passesWhenAsked = 0;
   let stopped = false;
-  let questionsOpen = 0;
+  let resume: (() => void) | undefined;
 
   const status = createSharedStatus(planner, cloud, () => {
     if (!status.shown().connected) current.abort();
@@ -68,7 +68,7 @@ export const createCloudLink = (
   };
 
   const attend = async (errands: ReadonlySet<Errand>): Promise<void> => {
-    if (stopped || questionsOpen > 0) return;
+    if (stopped || resume) return;
     current = new AbortController();
     const folder = guardedFolder(cloud.folder, current.signal);
     await status.reload();
@@ -105,6 +105,13 @@ export const createCloudLink = (
     return queued.done;
   };
 
+  const pause = (): void => {
+    current.abort();
+    if (resume) return;
+    const over = new Promise<void>((resolve) => (resume = resolve));
+    void device.exclusively(lock, () => over);
+  };
+
   return {
     cloud,
     status,
@@ -113,17 +120,18 @@ export const createCloudLink = (
     callOff: () => current.abort(),
     connect: async (ask) => {
       // The answer may be another folder, so no window runs a pass until it is known.
-      current.abort();
-      questionsOpen++;
+      pause();
       try {
-        const answer = ask();
-        void device.exclusively(lock, () => Promise.allSettled([answer]));
-        if (await answer) {
+        if (await ask()) {
+          // The answer to another question may have ended the pause.
+          pause();
           setup.hints.strange.clear();
           await status.share({ connected: true, hindrance: null, running: true });
         }
       } finally {
-        questionsOpen--;
+        // Any answer ends it, since an earlier sign-in window may be left open for good.
+        resume?.();
+        resume = undefined;
         void run('look');
       }
     },

@@ -192,6 +192,15 @@ describe('connecting', () => {
     expect(status()).toMatchObject({ connected: false, state: 'noAccount' });
   });
 
+  it('is not held up by an earlier sign-in window that was left open', async () => {
+    const connect = jest.fn(async () => true).mockImplementationOnce(never);
+    const { cloud, controls, status } = await launchWith({ onByDefault: false, connect });
+    void controls.connect(cloud);
+    await controls.connect(cloud);
+    await wait();
+    expect(status().state).toBe('idle');
+  });
+
   it('writes nothing to a different folder, even from a pass under way, until the user agrees', async () => {
     const { planner, cloud, folder, controls, status } = await launch();
     await addTask(planner, 'Read');

@@ -34,6 +34,7 @@ export const lazyCloud = (identity: CloudIdentity, load: () => Promise<CloudAcce
     connect: async () => (await loaded()).connect(),
     reconnect: async () => (await loaded()).reconnect(),
     disconnect: async () => (await loaded()).disconnect(),
+    checkUploads: async () => (await loaded()).checkUploads?.(),
     onAccessChange: accessChanges.subscribe,
   };
 };

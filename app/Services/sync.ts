@@ -15,14 +15,19 @@ const controlsFor = (links: readonly CloudLink[]): SyncControls => {
     if (!link) throw new Error(`This device has no cloud named ${id}`);
     return link;
   };
+  const connectedLinks = (): CloudLink[] => links.filter(({ status }) => status.shown().connected);
   return {
     syncNow: async () => {
       await Promise.all(links.map((link) => link.run('look')));
       // What came from one cloud goes on to the others.
-      const connected = links.filter(({ status }) => status.shown().connected);
+      const connected = connectedLinks();
       if (connected.length < 2) return;
       const working = connected.filter(({ status }) => !status.note().hindrance);
       await Promise.all(working.map((link) => link.run('send')));
+    },
+    recount: async () => {
+      // A store that fails here fails the next pass too, which reports it.
+      await Promise.allSettled(connectedLinks().map((link) => link.recount()));
     },
     connect: (cloud) => linkTo(cloud).connect(() => cloud.connect()),
     reconnect: (cloud) => linkTo(cloud).connect(() => cloud.reconnect()),

@@ -9,6 +9,8 @@ export interface PassReport {
   strangerFolder: boolean;
   /** Files that are listed but could not be read whole yet. */
   lateFiles: number;
+  /** Those of them that the cloud has yet to download. */
+  awaitedFiles: number;
   skippedRecords: number;
   needsUpdate: boolean;
 }
@@ -24,11 +26,13 @@ export const runPass = async (setup: PassSetup, agreed = false): Promise<PassRep
   const pass: Pass = { ...setup, cursor };
 
   const listing = await listFolder(pass);
+  const names = [...listing.names];
+  const countAwaited = (): number => names.filter((name) => hints.awaited.has(name)).length;
   if (!agreed && (await isStrangerFolder(pass, listing.names))) {
-    const names = [...listing.names];
     return {
       strangerFolder: true,
       lateFiles: names.filter((name) => !hints.strange.has(name)).length,
+      awaitedFiles: countAwaited(),
       skippedRecords: 0,
       needsUpdate: names.some((name) => hints.strange.get(name)),
     };
@@ -51,6 +55,7 @@ export const runPass = async (setup: PassSetup, agreed = false): Promise<PassRep
   return {
     strangerFolder: false,
     lateFiles,
+    awaitedFiles: countAwaited(),
     skippedRecords: notes.reduce((sum, { skipped }) => sum + skipped, 0),
     needsUpdate: notes.some((note) => note.newer),
   };

@@ -12,12 +12,14 @@ export interface FolderLimits {
 
 export const FOLDER_LIMITS: FolderLimits = { recordsPerFile: 1000, unsettledFiles: 100 };
 
-/** What one launch has learned about files. It only saves work, so losing it does no harm. */
+/** What one launch has learned about files. Losing it does no harm. */
 export interface Hints {
   /** Read during this launch, so reading them again would show nothing new. */
   opened: Set<string>;
   /** The folder failed to read these, the latest failure last. */
   troubled: Set<string>;
+  /** Listed, but at the last try not downloaded yet. */
+  awaited: Set<string>;
   /** Files that name no record known here, and whether each is from a newer version. */
   strange: Map<string, boolean>;
 }
@@ -25,6 +27,7 @@ export interface Hints {
 export const newHints = (): Hints => ({
   opened: new Set(),
   troubled: new Set(),
+  awaited: new Set(),
   strange: new Map(),
 });
 

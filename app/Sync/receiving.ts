@@ -47,14 +47,24 @@ export const rereadAfterDamage = async ({ ledger, cursor }: Pass): Promise<void>
   await ledger.saveCursor(cursor);
 };
 
+export const fetchFile = async (
+  { folder, hints }: Pass,
+  name: string,
+): Promise<Uint8Array | null> => {
+  hints.awaited.delete(name);
+  const bytes = await folder.read(name);
+  if (!bytes) hints.awaited.add(name);
+  return bytes;
+};
+
 /** False when the file has to wait for a later pass. */
 export const receiveFile = async (
   pass: Pass,
   name: string,
   { unlisted }: Pick<FileNote, 'unlisted'> = pass.cursor.files[name] ?? {},
 ): Promise<boolean> => {
-  const { folder, ledger, cursor, hints } = pass;
-  const bytes = await folder.read(name);
+  const { ledger, cursor, hints } = pass;
+  const bytes = await fetchFile(pass, name);
   if (!bytes) return false;
   const contents = await readChangeFile(bytes);
 

@@ -1,11 +1,11 @@
 import { readChangeFile } from './changeFile';
 import { inWritingOrder } from './fileNames';
 import type { Pass } from './passContext';
-import { mayConcernOneFile } from './receiving';
+import { fetchFile, mayConcernOneFile } from './receiving';
 
 const namesKnownRecord = async (pass: Pass, name: string): Promise<boolean> => {
   const { folder, ledger, hints } = pass;
-  const bytes = await folder.read(name).catch(async (error: unknown) => {
+  const bytes = await fetchFile(pass, name).catch(async (error: unknown) => {
     if (!mayConcernOneFile(error)) throw error;
     // A lost connection fails this too, and must not be taken for a stranger's folder.
     await folder.list();

@@ -27,6 +27,8 @@ export interface Cloud {
   /** Called straight from a tap, to renew lapsed access to the same folder. */
   reconnect(): Promise<boolean>;
   disconnect(): Promise<void>;
+  /** For a cloud that takes writes on the device: rejects with what keeps them from leaving it. */
+  checkUploads?(): Promise<void>;
   /** Reports that access may have come or gone. */
   onAccessChange?: Subscribe;
 }
@@ -44,6 +46,8 @@ export interface CloudStatus {
   waiting: number;
   /** Files done and in all, while a pass has several to read or write. */
   progress: { done: number; total: number } | null;
+  /** Files that the folder lists and the cloud has yet to download. */
+  awaitedFiles: number;
   /** Records in the folder that failed validation. */
   skippedRecords: number;
   /** The folder holds a file from a newer version of the app. */
@@ -52,6 +56,8 @@ export interface CloudStatus {
 
 export interface SyncControls {
   syncNow(): Promise<void>;
+  /** Brings `waiting` up to date, which otherwise only a pass does. */
+  recount(): Promise<void>;
   /** `connect` and `reconnect` reject with a `CloudError`. */
   connect(cloud: Cloud): Promise<void>;
   reconnect(cloud: Cloud): Promise<void>;

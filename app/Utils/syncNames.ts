@@ -28,6 +28,8 @@ export const summarizeSync = (clouds: readonly CloudStatus[], now: Instant): Syn
     const status = hindrance ? HINDRANCES[hindrance].status : SYNC.needsUpdate;
     return { status, icon: 'cloud-offline-outline', isProblem: true };
   }
+  const awaited = connected.reduce((sum, { awaitedFiles }) => sum + awaitedFiles, 0);
+  if (awaited > 0) return { status: SYNC.awaiting(awaited), icon: 'sync-outline' };
   if (connected.some(({ state, lastSyncAt }) => state === 'syncing' || lastSyncAt === null)) {
     return { status: SYNC.syncing, icon: 'sync-outline' };
   }

@@ -1,3 +1,4 @@
+import { getNetworkStateAsync } from 'expo-network';
 import {
   CloudStorage,
   CloudStorageError,
@@ -6,7 +7,6 @@ import {
   CloudStorageScope,
 } from 'react-native-cloud-storage';
 
-import { SECOND_MS } from '@Constants/durations';
 import type { CloudFault, CloudFolder } from '@Types/cloud';
 import { CloudError } from '@Utils/cloudError';
 import { createSignal } from '@Utils/signal';
@@ -17,12 +17,15 @@ import { placeholderFor, realNames } from '../iCloudPlaceholders';
 import type { CloudAccess } from '../lazyCloud';
 
 const ROOT = '/';
-/** The library can't tell when a download ends, so sync is asked to look again after this long. */
-const DOWNLOAD_TIME_MS = 5 * SECOND_MS;
 const NOT_HERE = [Code.FILE_NOT_FOUND, Code.READ_ERROR, Code.FILE_NOT_DOWNLOADABLE];
 
 const hasCode = (error: unknown, codes: Code[]): boolean =>
   error instanceof CloudStorageError && codes.includes(error.code);
+
+/** A full account still takes writes on the device, which would pass for being synced. */
+const checkRoom = async (): Promise<void> => {
+  if ((await readUploadState()) === 'full') throw new CloudError('full');
+};
 
 export const createICloudAccess = (): CloudAccess => {
   const storage = new CloudStorage(CloudStorageProvider.ICloud, {
@@ -31,17 +34,9 @@ export const createICloudAccess = (): CloudAccess => {
   const accessChanges = createSignal();
   storage.subscribeToCloudAvailability(() => accessChanges.emit());
 
-  const awaited = new Set<string>();
-  let lookAgain: ReturnType<typeof setTimeout> | undefined;
-
-  const startDownload = async (name: string): Promise<void> => {
-    // Which spelling works depends on the system. If neither does, the next read asks again.
-    await Promise.allSettled([name, placeholderFor(name)].map((path) => storage.triggerSync(path)));
-    if (awaited.has(name)) return;
-    awaited.add(name);
-    clearTimeout(lookAgain);
-    lookAgain = setTimeout(() => accessChanges.emit(), DOWNLOAD_TIME_MS);
-  };
+  // Which spelling works depends on the system. If neither does, the next read asks again.
+  const startDownload = (name: string): Promise<unknown> =>
+    Promise.allSettled([name, placeholderFor(name)].map((path) => storage.triggerSync(path)));
 
   /** A new container may have no Documents folder yet. */
   const inFolder = <Result>(work: () => Promise<Result>): Promise<Result> =>
@@ -63,8 +58,7 @@ export const createICloudAccess = (): CloudAccess => {
       }
     },
     write: async (name, bytes) => {
-      // A full account still takes writes on the device, which would pass for being synced.
-      if ((await readUploadState()) === 'full') throw new CloudError('full');
+      await checkRoom();
       await inFolder(() => storage.writeFile(name, new TextDecoder().decode(bytes)));
     },
     remove: async (name) => {
@@ -84,16 +78,22 @@ export const createICloudAccess = (): CloudAccess => {
     return hasCode(error, [Code.WRITE_ERROR, Code.DELETE_ERROR]) ? 'refused' : 'unreachable';
   };
 
+  const withFault = <Result>(run: () => Promise<Result>): Promise<Result> =>
+    run().catch(async (error: unknown) => {
+      throw error instanceof CloudError ? error : new CloudError(await faultOf(error), error);
+    });
+
   // The account belongs to the system, so there is nothing here to sign in to or out of.
   return {
-    folder: aroundCalls(folder, (run) =>
-      run().catch(async (error: unknown) => {
-        throw error instanceof CloudError ? error : new CloudError(await faultOf(error), error);
-      }),
-    ),
+    folder: aroundCalls(folder, withFault),
     connect: async () => true,
     reconnect: async () => true,
-    disconnect: async () => clearTimeout(lookAgain),
+    disconnect: async () => undefined,
+    checkUploads: () =>
+      withFault(async () => {
+        await checkRoom();
+        if (!(await getNetworkStateAsync()).isConnected) throw new CloudError('unreachable');
+      }),
     onAccessChange: accessChanges.subscribe,
   };
 };

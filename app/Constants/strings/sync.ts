@@ -13,6 +13,9 @@ export const SYNC = {
   waiting: (count: number) =>
     count > 0 ? `${counted(count, 'change')} waiting` : 'No changes waiting',
   progress: (done: number, total: number) => `${done} of ${counted(total, 'file')}`,
+  awaiting: (count: number) => `Waiting for ${counted(count, 'file')}`,
+  awaitingLine:
+    'The cloud has yet to download part of the folder. If this lasts, set the folder to stay downloaded on this device.',
   skipped: (count: number) =>
     `${counted(count, 'record')} in the folder could not be read and ${count === 1 ? 'was' : 'were'} skipped.`,
   needsUpdate: 'Update Dayrondo to sync',
@@ -23,6 +26,7 @@ export const SYNC = {
   paused: (cloud: string) => `${cloud} is paused`,
   merge: 'Merge with this folder',
   disconnect: 'Disconnect',
+  disconnectFrom: (cloud: string) => `Disconnect ${cloud}`,
   disconnectQuestion: (cloud: string) => `Disconnect ${cloud}?`,
   disconnectBody: 'Every record stays on this device and in the folder. They just stop syncing.',
   tryAgain: 'The browser blocked that window. Press the button once more.',

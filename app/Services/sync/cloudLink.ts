@@ -22,6 +22,7 @@ export interface CloudLink {
   status: SharedStatus;
   /** Never rejects: what goes wrong shows in the status. */
   run(errand: Errand): Promise<void>;
+  recount(): Promise<void>;
   /** Reports each pass that this window has run; undefined for one that did not finish. */
   onPass: Subscribe<PassReport | undefined>;
   /** Ends the pass under way. One that began on one folder must never go on in another. */
@@ -67,20 +68,23 @@ export const createCloudLink = (
     return note.waiting > 0 && (errands.has('send') || errands.has('look'));
   };
 
+  const recount = async (): Promise<void> =>
+    status.share({ waiting: await setup.ledger.countWaiting() });
+
   const attend = async (errands: ReadonlySet<Errand>): Promise<void> => {
     if (stopped || resume) return;
     current = new AbortController();
     const folder = guardedFolder(cloud.folder, current.signal);
     await status.reload();
     if (!status.shown().connected) return;
-    await status.share({ waiting: await setup.ledger.countWaiting() });
+    await recount();
     if (!isNeeded(errands)) return;
 
     const report = await runReportedPass({ ...setup, folder }, status, errands.has('agree'));
     passes.emit(report);
     const { hindrance, lastSyncAt } = status.note();
     const neverHadAccount = hindrance === 'signedOut' && lastSyncAt === null;
-    if ((report && !hindrance) || neverHadAccount) await listener.onCaughtUp();
+    if ((report?.awaitedFiles === 0 && !hindrance) || neverHadAccount) await listener.onCaughtUp();
   };
 
   // Whatever is asked for while a pass is under way shares the one after it.
@@ -116,6 +120,7 @@ export const createCloudLink = (
     cloud,
     status,
     run,
+    recount,
     onPass: passes.subscribe,
     callOff: () => current.abort(),
     connect: async (ask) => {

@@ -20,10 +20,12 @@ export const runReportedPass = async (
   await status.share({ running: true, progress: null, passes: passes + 1 });
   try {
     report = await runPass({ ...setup, onProgress }, agreed);
-    const { strangerFolder, skippedRecords, needsUpdate } = report;
-    outcome = strangerFolder
-      ? { skippedRecords, needsUpdate, hindrance: 'strangerFolder' }
-      : { skippedRecords, needsUpdate, hindrance: null, lastSyncAt: setup.now() };
+    await status.shown().cloud.checkUploads?.();
+    const { strangerFolder, awaitedFiles, skippedRecords, needsUpdate } = report;
+    outcome = { awaitedFiles, skippedRecords, needsUpdate, hindrance: null };
+    if (!strangerFolder) outcome.lastSyncAt = setup.now();
+    // A file on its way may yet show whose folder it is.
+    else if (awaitedFiles === 0) outcome.hindrance = 'strangerFolder';
   } catch (error) {
     // A pass that was called off does not count, so whoever asked for one still gets it.
     if (error instanceof PassCalledOff) outcome = { passes };

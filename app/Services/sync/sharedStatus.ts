@@ -28,6 +28,7 @@ const NOTE = v.object({
   hindrance: v.fallback(v.nullable(v.picklist(Object.keys(STATE_OF) as SyncHindrance[])), null),
   lastSyncAt: v.fallback(v.nullable(v.number()), null),
   waiting: v.fallback(v.number(), 0),
+  awaitedFiles: v.fallback(v.number(), 0),
   skippedRecords: v.fallback(v.number(), 0),
   needsUpdate: v.fallback(v.boolean(), false),
 });

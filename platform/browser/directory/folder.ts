@@ -10,10 +10,9 @@ const SWAP_ENDING = '.crswap';
 export const createDirectoryFolder = (
   open: () => Promise<FileSystemDirectoryHandle>,
 ): CloudFolder => {
-  const bytesOf = async (name: string): Promise<Uint8Array | null> => {
+  const bytesOf = async (name: string): Promise<Uint8Array> => {
     const handle = await (await open()).getFileHandle(name);
-    const file = await handle.getFile();
-    return file.size > 0 ? new Uint8Array(await file.arrayBuffer()) : null;
+    return new Uint8Array(await (await handle.getFile()).arrayBuffer());
   };
 
   const folder: CloudFolder = {

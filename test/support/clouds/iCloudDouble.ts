@@ -1,6 +1,7 @@
 /**
- * react-native-cloud-storage and the upload module over one container. `stubs` is the listing of
- * 3.1.0, which shows a file that is not downloaded as `.name.icloud`; later versions use its name.
+ * react-native-cloud-storage, the upload module and the network's state over one container. `stubs`
+ * is the listing of 3.1.0, which shows a file that is not downloaded as `.name.icloud`; later
+ * versions use its name.
  */
 export const container = {};
 
@@ -10,6 +11,7 @@ export const resetContainer = ({ stubs = true } = {}) =>
     files: new Map(),
     listeners: [],
     signedIn: true,
+    online: true,
     driveEnabled: true,
     hasDocuments: false,
     uploadsAtOnce: true,
@@ -81,7 +83,7 @@ export class CloudStorage {
   writeFile = async (path, text) => {
     reachContainer();
     if (!container.hasDocuments) fail('WRITE_ERROR');
-    const uploaded = container.uploadsAtOnce && !container.full;
+    const uploaded = container.uploadsAtOnce && container.online && !container.full;
     container.files.set(path, { text, uploaded, downloaded: true });
   };
   unlink = async (path) => {
@@ -98,3 +100,5 @@ export const readUploadState = async () => {
   if ([...container.files.values()].every(({ uploaded }) => uploaded)) return 'uploaded';
   return container.full ? 'full' : 'waiting';
 };
+
+export const getNetworkStateAsync = async () => ({ isConnected: container.online });

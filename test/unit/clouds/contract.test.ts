@@ -1,3 +1,4 @@
+import '../../support/clouds/iCloudModules';
 import '../../support/clouds/pageGlobals';
 
 import { setCloudSwitches } from '../../../dev/cloud/switches';
@@ -10,13 +11,6 @@ import { NO_REPLY, startDriveServer } from '../../support/clouds/driveServer';
 import { resetContainer } from '../../support/clouds/iCloudDouble';
 import { bytesOf, faultOf, textIn } from '../../support/clouds/outcomes';
 import { startStandInServer } from '../../support/clouds/standInServer';
-
-jest.mock('react-native-cloud-storage', () =>
-  jest.requireActual('../../support/clouds/iCloudDouble'),
-);
-jest.mock('../../../modules/icloud-uploads/uploadState', () =>
-  jest.requireActual('../../support/clouds/iCloudDouble'),
-);
 
 const drive = async () => {
   const server = await startDriveServer();

@@ -52,13 +52,13 @@ it('forgets the folder on disconnecting and leaves its files', async () => {
   expect(await textIn(folder, 'a-1.json')).toBe('kept');
 });
 
-it('hides the swap file, and reads a file that is being written as null', async () => {
+it('hides the swap file, and reads a file that is being written as empty', async () => {
   let during;
   directory.beforeClose = async () => {
     during = [directory.files.size, await folder.list(), await folder.read('a-1.json')];
   };
   await folder.write('a-1.json', bytesOf('whole'));
-  expect(during).toEqual([2, ['a-1.json'], null]);
+  expect(during).toEqual([2, ['a-1.json'], new Uint8Array()]);
 });
 
 it('lists a file behind an iCloud stub, and no subfolder', async () => {

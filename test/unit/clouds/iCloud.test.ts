@@ -1,14 +1,8 @@
+import '../../support/clouds/iCloudModules';
+
 import { createICloudAccess } from '../../../platform/phone/iCloud';
 import { container, resetContainer } from '../../support/clouds/iCloudDouble';
 import { bytesOf, faultOf, textIn } from '../../support/clouds/outcomes';
-
-jest.mock('react-native-cloud-storage', () =>
-  jest.requireActual('../../support/clouds/iCloudDouble'),
-);
-jest.mock('../../../modules/icloud-uploads/uploadState', () =>
-  jest.requireActual('../../support/clouds/iCloudDouble'),
-);
-jest.useFakeTimers();
 
 describe.each([
   ['stubs', true],
@@ -28,16 +22,6 @@ describe.each([
     expect(await folder.read('b-1.json')).toBeNull();
     container.finishTransfers();
     expect(await textIn(folder, 'b-1.json')).toBe('late');
-  });
-
-  it('asks for one more pass after starting downloads, even if they never end', async () => {
-    container.arrive('b-1.json', 'late');
-    container.arrive('b-2.json', 'later');
-    for (let pass = 0; pass < 3; pass++) {
-      for (const name of await folder.list()) await folder.read(name);
-      jest.runAllTimers();
-    }
-    expect(onAccessChange).toHaveBeenCalledTimes(1);
   });
 
   it('removes nothing while any file waits to upload', async () => {

@@ -1,13 +1,10 @@
-import { type FC, useState } from 'react';
+import type { FC } from 'react';
 
 import AppText from '@Components/basics/AppText';
 import Button from '@Components/basics/Button';
 import ProgressBar from '@Components/basics/ProgressBar';
-import Confirmation from '@Components/overlays/Confirmation';
-import MenuItem from '@Components/overlays/MenuItem';
 import { HINDRANCES, SYNC } from '@Constants/strings/sync';
 import { attemptToConnect } from '@Services/attemptToConnect';
-import { attempt } from '@Services/feedback';
 import type { CloudStatus, SyncControls } from '@Types/cloud';
 
 import StatusCard from './StatusCard';
@@ -18,57 +15,39 @@ interface CloudCardProps {
 }
 
 const CloudCard: FC<CloudCardProps> = ({ status, controls }) => {
-  const { cloud, hindrance, waiting, progress, skippedRecords, needsUpdate } = status;
-  const [isAsking, setIsAsking] = useState(false);
+  const { cloud, hindrance, waiting, progress, awaitedFiles, skippedRecords, needsUpdate } = status;
   const remarks = [
     hindrance && HINDRANCES[hindrance].reason,
+    awaitedFiles > 0 && !hindrance && SYNC.awaitingLine,
     needsUpdate && SYNC.needsUpdateLine,
     skippedRecords > 0 && SYNC.skipped(skippedRecords),
   ].filter((remark) => typeof remark === 'string');
-
-  const disconnect = (): void => {
-    setIsAsking(false);
-    void attempt(() => controls.disconnect(cloud));
-  };
+  // A hindered cloud may hold changes that have left the queue but not the device.
+  const caption =
+    hindrance && waiting === 0
+      ? cloud.wording.name
+      : `${cloud.wording.name} · ${SYNC.waiting(waiting)}`;
 
   return (
-    <>
-      <StatusCard cloudId={cloud.id} caption={`${cloud.wording.name} · ${SYNC.waiting(waiting)}`}>
-        {remarks.map((remark) => (
-          <AppText key={remark} variant="label">
-            {remark}
-          </AppText>
-        ))}
-        {progress && (
-          <ProgressBar label={SYNC.progress(progress.done, progress.total)} {...progress} />
-        )}
-        {hindrance === 'strangerFolder' && (
-          <Button label={SYNC.merge} onPress={() => controls.agreeToMerge(cloud)} />
-        )}
-        {(hindrance === 'needsClick' || hindrance === 'signedOut') && (
-          <Button
-            label={SYNC.reconnect}
-            onPress={() => attemptToConnect(() => controls.reconnect(cloud))}
-          />
-        )}
-      </StatusCard>
-      <MenuItem icon="sync-outline" title={SYNC.syncNow} onPress={controls.syncNow} />
-      <MenuItem
-        isDanger
-        icon="log-out-outline"
-        title={SYNC.disconnect}
-        onPress={() => setIsAsking(true)}
-      />
-      {isAsking && (
-        <Confirmation
-          title={SYNC.disconnectQuestion(cloud.wording.name)}
-          body={SYNC.disconnectBody}
-          confirmLabel={SYNC.disconnect}
-          onConfirm={disconnect}
-          onCancel={() => setIsAsking(false)}
+    <StatusCard cloudId={cloud.id} caption={caption}>
+      {remarks.map((remark) => (
+        <AppText key={remark} variant="label">
+          {remark}
+        </AppText>
+      ))}
+      {progress && (
+        <ProgressBar label={SYNC.progress(progress.done, progress.total)} {...progress} />
+      )}
+      {hindrance === 'strangerFolder' && (
+        <Button label={SYNC.merge} onPress={() => controls.agreeToMerge(cloud)} />
+      )}
+      {(hindrance === 'needsClick' || hindrance === 'signedOut') && (
+        <Button
+          label={SYNC.reconnect}
+          onPress={() => attemptToConnect(() => controls.reconnect(cloud))}
         />
       )}
-    </>
+    </StatusCard>
   );
 };
 

@@ -42,13 +42,19 @@ const WidgetTaskRow: FC<WidgetTaskRowProps> = ({ task, size, isTicked, onCheckOf
           {isTicked && <Icon name="checkmark" size={ring - 4} color={tone.onFill} />}
         </View>
       </Touchable>
-      <AppText numberOfLines={isCard ? undefined : 1} style={styles.title}>
+      <AppText
+        numberOfLines={isCard ? undefined : 1}
+        style={[styles.title, isCard && ownStyles.cardTitle]}
+      >
         {task.title}
       </AppText>
     </View>
   );
 };
 
-const ownStyles = StyleSheet.create({ card: { marginBottom: 6, borderRadius: RADIUS.card } });
+const ownStyles = StyleSheet.create({
+  card: { marginBottom: 6, borderRadius: RADIUS.card },
+  cardTitle: { paddingVertical: 6 },
+});
 
 export default WidgetTaskRow;

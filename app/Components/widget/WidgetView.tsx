@@ -43,7 +43,7 @@ const WidgetView: FC<WidgetViewProps> = ({ day: latest, size, onCheckOff, onOpen
     <>
       {day && (
         <View style={[LAYOUT.row, styles.header, isWindow && ownStyles.windowHeader]}>
-          <AppText headingLevel={isWindow ? 1 : undefined} style={styles.heading}>
+          <AppText headingLevel={isWindow ? 1 : undefined} style={[styles.heading, ownStyles.date]}>
             {day.name}
           </AppText>
           <AppText numberOfLines={isWindow ? undefined : 1} color={tone.text} style={styles.dDay}>
@@ -112,6 +112,7 @@ const WidgetView: FC<WidgetViewProps> = ({ day: latest, size, onCheckOff, onOpen
 const ownStyles = StyleSheet.create({
   window: { paddingHorizontal: SIZE.gutter },
   windowHeader: { flexWrap: 'wrap', paddingHorizontal: 4, paddingVertical: 12 },
+  date: { flexShrink: 0 },
   body: { flexGrow: 1, flexDirection: 'row' },
   tally: { flexDirection: 'row', alignItems: 'center' },
   more: { flex: 1, textAlign: 'right' },

@@ -26,7 +26,7 @@ const stylesOf = ({ row, lead, box, text, heading }: Measures): WidgetStyles =>
     box: { width: box, height: box, borderRadius: box * 0.3, borderWidth: 2 },
     heading: typeStyle(heading, 'bold'),
     dDay: { ...typeStyle(text - 0.5, 'bold'), flexGrow: 1, flexShrink: 1, textAlign: 'right' },
-    title: { ...typeStyle(text), flex: 1, paddingVertical: row / 8 },
+    title: { ...typeStyle(text), flex: 1 },
     small: typeStyle(text - 1.5),
   });
 

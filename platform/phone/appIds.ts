@@ -4,3 +4,5 @@ export const APP_ID = 'app.dayrondo';
 export const APP_GROUP = `group.${APP_ID}`;
 
 export const ANDROID_WIDGET = 'Today';
+
+export const NEW_TASK_LINK = 'dayrondo://edit/task';

@@ -18,7 +18,8 @@ const NEW_TASK: QuickActions.Action = {
 };
 
 export const createPhoneShell = (): Shell => {
-  let launchAction = QuickActions.initial;
+  // On Android it comes as a link: see plugins/withShortcutLink.ts.
+  let launchAction = Platform.OS === 'ios' ? QuickActions.initial : undefined;
   let uses24HourClock: boolean | undefined;
   lifecycle.onForeground(() => (uses24HourClock = undefined));
 

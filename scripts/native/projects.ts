@@ -5,7 +5,7 @@ import { join, resolve } from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
-import { ANDROID_WIDGET, APP_GROUP, APP_ID } from '../../platform/phone/appIds';
+import { ANDROID_WIDGET, APP_GROUP, APP_ID, NEW_TASK_LINK } from '../../platform/phone/appIds';
 import { expo } from './expo';
 
 const NEEDED_TO_PREBUILD = [
@@ -91,7 +91,14 @@ const checkAndroid = async (android: string): Promise<void> => {
   );
   const code = join(main, 'java', ...APP_ID.split('.'));
   assertHolds(join(code, `widget/${ANDROID_WIDGET}.java`), 'extends RNWidgetProvider');
-  assertHolds(join(code, 'MainActivity.kt'), 'RNBootSplash.init', 'SCREEN_ORIENTATION_PORTRAIT');
+  assertHolds(
+    join(code, 'MainActivity.kt'),
+    'RNBootSplash.init',
+    'SCREEN_ORIENTATION_PORTRAIT',
+    NEW_TASK_LINK,
+  );
+  assertHolds(join(main, 'res/values/styles.xml'), '@color/colorAccent');
+  assertHolds(join(main, 'res/values/colors.xml'), '<color name="colorAccent">');
   assertHolds(join(android, 'gradle.properties'), '@notifee/react-native/android/libs');
   for (const file of [
     'assets/fonts/FamiljenGrotesk_500Medium.ttf',

@@ -1,13 +1,13 @@
 // One phone, from a start with no screen to the open app. Each test goes on from the one before.
-import { render, screen } from '@testing-library/react-native';
-import { AppRegistry, Platform } from 'react-native';
+import { act, render, screen } from '@testing-library/react-native';
+import { AppRegistry, Linking, Platform } from 'react-native';
 
 import { DARK_THEME, LIGHT_THEME } from '@Constants/theme';
 import { TODAY_LINK } from '@Constants/widget';
-import { linking } from '@Routes/linking';
 import { createDDay } from '@Store/actions/dDays';
 import { instantOf } from '@Utils/wallClock';
 
+import { NEW_TASK_LINK } from '../../platform/phone/appIds';
 import { addTask, openPlanner } from '../support/testPlanner';
 import { native } from './support/nativeModules';
 import { press, settle } from './support/renderApp';
@@ -120,8 +120,19 @@ it('starts on Today, with the widget’s tick, and says how to add the widget', 
   expect(screen.getByText(Platform.OS === 'ios' ? /Add Widget/ : /Tap Widgets/)).toBeOnTheScreen();
 });
 
-it('takes the widget’s link to Today', () => {
-  const path = TODAY_LINK.replace(linking.prefixes[0], '');
-  const { routes } = linking.getStateFromPath(path, linking.config);
-  expect(routes).toMatchObject([{ name: 'Tabs', state: { routes: [{ name: 'Today' }] } }]);
+it('opens on a new task from the shortcut’s link, and goes back to today from the widget’s', async () => {
+  Linking.getInitialURL.mockResolvedValueOnce(NEW_TASK_LINK);
+  await openApp();
+  expect(screen.getByLabelText('Title')).toBeOnTheScreen();
+  await press('Back');
+
+  for (const cover of [undefined, 'Settings']) {
+    await press(/^Saturday, 9 January/);
+    expect(checkbox('Pack')).toBeOnTheScreen();
+    if (cover) await press(cover);
+    const [, follow] = Linking.addEventListener.mock.lastCall;
+    act(() => follow({ url: TODAY_LINK }));
+    await settle();
+    expect(checkbox('Call')).toBeOnTheScreen();
+  }
 });

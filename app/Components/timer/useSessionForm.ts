@@ -3,6 +3,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { SECOND_MS } from '@Constants/durations';
 import { usePlanner } from '@Contexts/PlannerProvider';
+import { useHoldOpen } from '@Hooks/useHoldOpen';
 import type { SessionInput } from '@Store/actions/timer';
 import type { Planner } from '@Store/planner';
 import type { Task, TimerSession } from '@Types/entities';
@@ -37,6 +38,7 @@ export const useSessionForm = (task: Task, session?: TimerSession): SessionForm 
   const opened = session ?? { startedAt: suggested, seconds: SUGGESTED_SECONDS };
   const form = useForm({ defaultValues: valuesOf(opened) });
   const entered = (): SessionInput => inputOf(form.getValues(), opened);
+  useHoldOpen(form.formState.isDirty);
 
   const followLength = (): void => {
     const isLength = form.getValues(UNITS).every((amount) => checkAmount(amount) === true);

@@ -60,13 +60,17 @@ export const countGoalContents = async (
   return { tasks: stored.length + generated.length, routines: routines.length };
 };
 
+const restartRoutines = async (planner: Planner, goal: Goal): Promise<void> => {
+  for (const routine of routinesOf(planner, goal)) await reviseRoutine(planner, routine.id, {});
+};
+
 /** Its routines keep their past, and generate nothing for the days on which it is archived. */
 export const setGoalArchived = async (
   planner: Planner,
   goal: Goal,
   archived: boolean,
 ): Promise<Undo> => {
-  for (const routine of routinesOf(planner, goal)) await reviseRoutine(planner, routine.id, {});
+  await restartRoutines(planner, goal);
   await planner.repository.commit([revision('goal', goal.id, { archived })]);
   return () => setGoalArchived(planner, goal, !archived);
 };
@@ -97,6 +101,8 @@ export const deleteGoalMovingTasks = async (
   goal: Goal,
   { id: goalId }: Goal,
 ): Promise<Undo> => {
+  // Under their new goal its routines would otherwise fill the days on which it was archived.
+  if (goal.archived) await restartRoutines(planner, goal);
   const tasks = await storedTasksOf(planner, goal);
   const moved = await commitEach(planner, tasks, ({ id }) => revision('task', id, { goalId }));
   const deleted = await planner.repository.commit([

@@ -80,6 +80,14 @@ it('moves tasks and routines to another goal, with Undo', async () => {
   expect(await ringsOn(planner)).toEqual(['Study 2', 'Fitness 1']);
 });
 
+it('leaves the archived days empty when its routines move to another goal', async () => {
+  await setGoalArchived(planner, study, true);
+  planner.device.clock.set('2027-02-08T09:00');
+  await deleteGoalMovingTasks(planner, planner.store.getState().goals[0], fitness);
+  expect(await titlesOn(planner, '2027-01-20')).toEqual([]);
+  expect(await titlesOn(planner, '2027-02-08')).toEqual(['Flashcards']);
+});
+
 it('shows a task added elsewhere to a deleted goal under "No goal"', async () => {
   const laptop = await openPlanner();
   await exchangeRecords(planner, laptop);

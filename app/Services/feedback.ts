@@ -17,10 +17,15 @@ export interface Toast {
   action?: { label: string; run(): unknown };
 }
 
+interface UndoStep {
+  message: string;
+  undo: Undo;
+}
+
 export const toastStore = createStore<{ toast: Toast | null }>(() => ({ toast: null }));
 
 let toastsShown = 0;
-let undoSteps: Undo[] = [];
+let undoSteps: UndoStep[] = [];
 
 export const showToast = (toast: Omit<Toast, 'id'>): void =>
   toastStore.setState({ toast: { ...toast, id: ++toastsShown } });
@@ -39,12 +44,16 @@ export const attempt = async (write: () => Promise<unknown>): Promise<boolean> =
   }
 };
 
-const takeBack = async (undo: Undo): Promise<void> => {
-  if (!undoSteps.includes(undo)) return;
-  undoSteps = undoSteps.filter((step) => step !== undo);
+// The keyboard reaches steps taken long ago and out of sight, so the answer names the step.
+const takeBack = async (step: UndoStep): Promise<void> => {
+  if (!undoSteps.includes(step)) return;
+  undoSteps = undoSteps.filter((other) => other !== step);
   hideToast();
-  if (await attempt(undo)) showToast({ message: COMMON.undone });
-  else undoSteps.push(undo);
+  const isSaved = await attempt(async () => {
+    const answer = (await step.undo()) === false ? COMMON.notUndone : COMMON.undone;
+    showToast({ message: answer(step.message) });
+  });
+  if (!isSaved) undoSteps.push(step);
 };
 
 export const undoLast = async (): Promise<void> => {
@@ -53,8 +62,9 @@ export const undoLast = async (): Promise<void> => {
 };
 
 export const offerUndo = (message: string, undo: Undo): void => {
-  undoSteps = [...undoSteps, undo].slice(-UNDO_STEPS_KEPT);
-  showToast({ message, action: { label: COMMON.undo, run: () => takeBack(undo) } });
+  const step = { message, undo };
+  undoSteps = [...undoSteps, step].slice(-UNDO_STEPS_KEPT);
+  showToast({ message, action: { label: COMMON.undo, run: () => takeBack(step) } });
 };
 
 export const attemptWithUndo = (message: string, write: () => Promise<Undo>): Promise<boolean> =>

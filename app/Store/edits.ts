@@ -12,6 +12,7 @@ import { inSlices, type ReportProgress } from '@Utils/pacing';
 import type { Edit, Outcome } from './persistence/applyEdit';
 import type { Planner } from './planner';
 
+/** Gives false when later changes have left it nothing to take back. */
 export type Undo = () => Promise<unknown>;
 
 export type Strength = 'deliberate' | 'weak';
@@ -97,7 +98,9 @@ const reversal = ({ before, after: { record: after } }: Outcome, strength: Stren
     const fields = Object.keys(after.stamps).filter(
       (field) => !sameJson(stampOf(before, field), stampOf(after, field)),
     );
-    const editedSince = fields.some(
+    // A task that has been ticked since it was moved stays on the day it was done.
+    const watched = fields.includes('date') ? [...fields, 'done'] : fields;
+    const editedSince = watched.some(
       (field) => !sameJson(valueOf(record, field), valueOf(after, field)),
     );
     if (editedSince) return record;
@@ -112,8 +115,11 @@ const reversal = ({ before, after: { record: after } }: Outcome, strength: Stren
 /** Puts the earlier values back as a new edit, except where something has changed them since. */
 export const undoOf =
   (planner: Planner, outcomes: readonly Outcome[], strength: Strength = 'deliberate'): Undo =>
-  () =>
-    commitEach(planner, [...outcomes].reverse(), (outcome) => reversal(outcome, strength));
+  async () => {
+    const latestFirst = [...outcomes].reverse();
+    const undone = await commitEach(planner, latestFirst, (outcome) => reversal(outcome, strength));
+    return undone.length > 0;
+  };
 
 export const deleteRecord = async (
   planner: Planner,

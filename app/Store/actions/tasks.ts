@@ -5,6 +5,7 @@ import { recordOf } from '@Sync/record';
 import { stampAfter, stamped } from '@Sync/stamping';
 import type { Task } from '@Types/entities';
 import type { Day, Instant } from '@Types/time';
+import { sameJson } from '@Utils/json';
 
 import {
   arrival,
@@ -127,9 +128,17 @@ export const reorderTasks = async (planner: Planner, sequence: readonly Task[]):
   );
 };
 
+/** Nothing withdrawn can be restored, so Undo spares a copy that has been edited or timed. */
 export const duplicateTask = async (planner: Planner, task: Task): Promise<Undo> => {
-  const copy = await createTask(planner, task);
-  return () => planner.repository.commit([withdrawal('task', copy.id)]);
+  const { id, data } = recordOf('task', await createTask(planner, task));
+  return async () => {
+    const sessions = await planner.read((views) => views.sessionsOf(id));
+    if (sessions.length > 0) return false;
+    const withdrawn = await planner.repository.commit([
+      { ...withdrawal('task', id), onlyIf: (stored) => sameJson(stored?.data, data) },
+    ]);
+    return withdrawn.length > 0;
+  };
 };
 
 export const deleteTask = async (planner: Planner, task: Task): Promise<Undo> => {

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@Constants/durations';
 import { planCarryOver } from '@Rules/carryOver';
+import { attemptWithUndo, toastStore, undoLast } from '@Services/feedback';
 import { purgeOldDeletions, recentDeletions, restoreRecords } from '@Store/actions/deleted';
 import {
   carryOver,
@@ -11,6 +12,7 @@ import {
   reorderTasks,
   setTaskDone,
 } from '@Store/actions/tasks';
+import { startTimer } from '@Store/actions/timer';
 
 import {
   addRoutine,
@@ -125,12 +127,38 @@ it('reorders by writing only the tasks that moved', async () => {
   expect((await taskById(planner, c.id)).editedAt).toBeUndefined();
 });
 
-it('does not undo over a later change', async () => {
-  const task = await addTask(planner, 'Read');
-  const undo = await moveTask(planner, task, TOMORROW);
-  await moveTask(planner, task, '2027-01-20');
-  await undo();
-  expect((await taskById(planner, task.id)).date).toBe('2027-01-20');
+describe('Undo', () => {
+  const answerToUndo = () => undoLast().then(() => toastStore.getState().toast.message);
+
+  it('names each step that it takes back, and says so when a later change stands', async () => {
+    const task = await addTask(planner, 'Read');
+    await attemptWithUndo('Moved', () => moveTask(planner, task, TOMORROW));
+    await moveTask(planner, task, '2027-01-20');
+    await attemptWithUndo('Deleted', () => deleteTask(planner, task));
+    expect(await answerToUndo()).toBe('Undone: Deleted');
+    expect(await answerToUndo()).toBe('Not undone, to keep your later changes: Moved');
+    expect((await taskById(planner, task.id)).date).toBe('2027-01-20');
+  });
+
+  it('leaves a carried task on the day it was ticked', async () => {
+    const task = await addTask(planner, 'Read', { date: YESTERDAY });
+    await addTask(planner, 'Write', { date: YESTERDAY });
+    const undo = await carryThrough(planner, TODAY);
+    await setTaskDone(planner, task, true);
+    await undo();
+    expect(await titlesOn(planner)).toEqual(['Read']);
+    expect(await titlesOn(planner, YESTERDAY)).toEqual(['Write']);
+  });
+
+  it.each([
+    ['edited', (copy) => editTask(planner, copy, { memo: 'Page 40' })],
+    ['timed', (copy) => startTimer(planner, copy)],
+  ])('spares a duplicate that has been %s', async (_, use) => {
+    const undo = await duplicateTask(planner, await addTask(planner, 'Read'));
+    await use((await tasksOn(planner))[1]);
+    expect(await undo()).toBe(false);
+    expect(await titlesOn(planner)).toEqual(['Read', 'Read']);
+  });
 });
 
 describe('deleting', () => {

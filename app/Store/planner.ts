@@ -133,13 +133,20 @@ export const createPlanner = (device: Device): Planner => {
     changes.emit('clock');
   };
 
+  // Keys stay here until they are read, so that `reopen` can catch up after a failed read.
+  const changedOutside = new Set<string[]>();
+  const followOtherWindow = (keys: string[]): void => {
+    if (!keys.some((key) => isRecordKey(key) || key === KEY.settings)) return;
+    changedOutside.add(keys);
+    repository
+      .read({ keys }, (batch) => publishChange(batch, 'otherWindow'))
+      .then(() => changedOutside.delete(keys), fail);
+  };
+
   const subscriptions = [
     clock.onMinute(followClock),
     lifecycle.onForeground(followClock),
-    storage.onOutsideWrite((keys) => {
-      if (!keys.some((key) => isRecordKey(key) || key === KEY.settings)) return;
-      repository.read({ keys }, (batch) => publishChange(batch, 'otherWindow')).catch(fail);
-    }),
+    storage.onOutsideWrite(followOtherWindow),
   ];
 
   let lastInstant = 0;
@@ -158,6 +165,7 @@ export const createPlanner = (device: Device): Planner => {
     reopen: () => {
       loader.forgetPending();
       store.setState({ phase: 'opening' });
+      changedOutside.forEach(followOtherWindow);
       open().catch(fail);
     },
     close: () => subscriptions.forEach((stop) => stop()),

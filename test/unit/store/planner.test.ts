@@ -4,6 +4,7 @@ import { arrival, commitEach, creation } from '@Store/edits';
 import { createPlanner } from '@Store/planner';
 import { recordOf } from '@Sync/record';
 import { daysFromTo } from '@Utils/days';
+import { createSignal } from '@Utils/signal';
 
 import { createTestClock, createTestDevice } from '../../support/testDevice';
 import {
@@ -64,6 +65,22 @@ describe('opening', () => {
     await expect(tasksOn(planner)).rejects.toThrow('unreadable');
     planner.reopen();
     expect(await tasksOn(planner)).toEqual([]);
+  });
+
+  it('catches up with what another window wrote when reading that had failed', async () => {
+    const other = await openPlanner();
+    const task = await addTask(other, 'Read');
+    const writes = createSignal();
+    const storage = { ...other.device.storage, onOutsideWrite: writes.subscribe };
+    const planner = await openPlanner({ storage });
+    await tasksOn(planner);
+
+    await setTaskDone(other, task, true);
+    jest.spyOn(storage, 'read').mockRejectedValueOnce(new Error('Busy'));
+    writes.emit([`task/${task.id}`]);
+    await expect(planner.read(() => undefined)).rejects.toThrow('unreadable');
+    planner.reopen();
+    expect(await tasksOn(planner)).toMatchObject([{ done: true }]);
   });
 });
 

@@ -108,4 +108,8 @@ test('the strip reaches any week, and Today follows the clock past midnight', as
   await expect(page).toHaveURL('/');
   await page.clock.fastForward('15:01:00');
   await expect(button(page, 'Today Saturday, 9 January')).toBeVisible();
+
+  await button(page, 'Sunday, 10 January').click();
+  await page.clock.fastForward('48:00:00');
+  await expect(button(page, 'Today Monday, 11 January')).toBeVisible();
 });

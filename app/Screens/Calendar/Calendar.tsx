@@ -1,4 +1,4 @@
-import { type FC, useCallback } from 'react';
+import type { FC } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import AppText from '@Components/basics/AppText';
@@ -11,11 +11,12 @@ import RingMonth from '@Components/rings/RingMonth';
 import DayTasks from '@Components/tasks/DayTasks';
 import { CALENDAR } from '@Constants/strings/calendar';
 import { SCREEN_NAMES } from '@Constants/strings/common';
+import { useDayOnShow } from '@Hooks/useDayOnShow';
 import { useIsWide } from '@Hooks/useIsWide';
 import { useNeighbouringMonths } from '@Hooks/useNeighbouringMonths';
 import { useToday } from '@Hooks/useToday';
 import type { TabProps } from '@Types/navigation';
-import type { Day, Month } from '@Types/time';
+import type { Month } from '@Types/time';
 import { fullDayName } from '@Utils/dayNames';
 import { addMonths, monthOf, openingDayOf } from '@Utils/days';
 
@@ -31,17 +32,13 @@ const Calendar: FC<TabProps<'Calendar'>> = ({ route, navigation }) => {
   const styles = useCalendarStyles();
   const today = useToday();
   const isWide = useIsWide();
-  const { day = today, view = 'month' } = route.params ?? {};
+  const [day, chooseDay] = useDayOnShow({ route, navigation });
   const month = monthOf(day);
-  const isSuper = view === 'super';
+  const isSuper = route.params?.view === 'super';
   const width = useTabWidth({ hasAside: !isSuper });
   const ringSize = Math.floor(Math.min(0.8 * (width / 7), 0.09 * useWindowDimensions().height, 88));
   useNeighbouringMonths(month);
 
-  const chooseDay = useCallback(
-    (choice: Day) => navigation.setParams({ day: choice === today ? undefined : choice }),
-    [navigation, today],
-  );
   const showMonth = (choice: Month): void => chooseDay(openingDayOf(choice, today));
 
   const chosenDay = !isSuper && (

@@ -1,14 +1,13 @@
-import { type FC, useCallback } from 'react';
+import type { FC } from 'react';
 
 import NoGoalsYet from '@Components/layout/NoGoalsYet';
 import TabScreen from '@Components/layout/TabScreen';
 import DayTasks from '@Components/tasks/DayTasks';
 import { APP_NAME } from '@Constants/strings/common';
+import { useDayOnShow } from '@Hooks/useDayOnShow';
 import { usePlannerState } from '@Hooks/usePlannerState';
-import { useToday } from '@Hooks/useToday';
 import { useView } from '@Hooks/useView';
 import type { TabProps } from '@Types/navigation';
-import type { Day } from '@Types/time';
 
 import DayHeading from './Components/DayHeading';
 import DaySummary from './Components/DaySummary';
@@ -17,18 +16,11 @@ import PinnedDDays from './Components/PinnedDDays';
 import ReconnectNotice from './Components/ReconnectNotice';
 import WeekStrip from './Components/WeekStrip';
 
-const Today: FC<TabProps<'Today'>> = ({ route, navigation }) => {
-  const today = useToday();
-  const day = route.params?.day ?? today;
+const Today: FC<TabProps<'Today'>> = (screen) => {
+  const [day, showDay] = useDayOnShow(screen);
   const hasGoals = usePlannerState((state) => state.goals.length > 0);
   const hasTasks = useView((views) => Boolean(views.tasksOn(day)?.length));
   const hasBegun = hasGoals || hasTasks;
-
-  // Today is kept as "no day", so that the screen follows the clock past midnight.
-  const showDay = useCallback(
-    (choice: Day) => navigation.setParams({ day: choice === today ? undefined : choice }),
-    [navigation, today],
-  );
 
   return (
     <TabScreen title={APP_NAME} aside={hasBegun && <DaySummary day={day} onChoose={showDay} />}>

@@ -1,4 +1,5 @@
-import { type FC, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type FC, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import AppText from '@Components/basics/AppText';
@@ -22,8 +23,8 @@ import { TASK_DETAIL, TASK_EDITOR, TASKS } from '@Constants/strings/tasks';
 import { usePlanner } from '@Contexts/PlannerProvider';
 import { useGoal } from '@Hooks/useGoals';
 import { useGoBack } from '@Hooks/useGoBack';
+import { useOpenTask } from '@Hooks/useOpenTask';
 import { useToday } from '@Hooks/useToday';
-import { useView } from '@Hooks/useView';
 import { attemptWithUndo } from '@Services/feedback';
 import { deleteTask } from '@Store/actions/tasks';
 import type { Task } from '@Types/entities';
@@ -40,19 +41,21 @@ const TaskDetail: FC<ScreenProps<'TaskDetail'>> = ({ route, navigation }) => {
   const today = useToday();
   const goBack = useGoBack();
   const [isConfirming, setIsConfirming] = useState(false);
-  // Still shown while the screen slides away after its task is deleted.
-  const [leaving, setLeaving] = useState<Task>();
-  const present = useView((views) => views.task(taskId));
-  const task = leaving ?? present;
+  const { task, hasGone } = useOpenTask(taskId);
   const goal = useGoal(task?.goalId ?? '');
+
+  // Only while in front: leaving would also close an editor that is open over this screen.
+  const isInFront = useIsFocused();
+  useEffect(() => {
+    if (hasGone && isInFront) goBack();
+  }, [hasGone, isInFront, goBack]);
+
   if (!task) return task === undefined ? <Loading /> : <MissingScreen />;
 
   const edit = (): void => navigation.navigate('TaskEditor', { taskId });
-  const remove = async (): Promise<void> => {
+  const remove = (): void => {
     setIsConfirming(false);
-    setLeaving(task);
-    if (await attemptWithUndo(TASKS.deleted, () => deleteTask(planner, task))) goBack();
-    else setLeaving(undefined);
+    void attemptWithUndo(TASKS.deleted, () => deleteTask(planner, task));
   };
 
   return (

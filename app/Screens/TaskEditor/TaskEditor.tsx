@@ -1,22 +1,19 @@
-import { type FC, useState } from 'react';
+import type { FC } from 'react';
 
 import Loading from '@Components/basics/Loading';
 import MissingScreen from '@Components/layout/MissingScreen';
-import { useView } from '@Hooks/useView';
+import { useOpenTask } from '@Hooks/useOpenTask';
 import type { ScreenProps } from '@Types/navigation';
 
 import TaskForm from './Components/TaskForm';
 
 const TaskEditor: FC<ScreenProps<'TaskEditor'>> = ({ route }) => {
   const { taskId, day, goalId } = route.params ?? {};
-  const present = useView((views) => (taskId ? views.task(taskId) : null));
-  // If the task is deleted elsewhere meanwhile, what the user has typed must not vanish with it.
-  const [task, setTask] = useState(present);
-  if (present && present !== task) setTask(present);
+  const { task } = useOpenTask(taskId);
 
   if (!taskId) return <TaskForm day={day} goalId={goalId} />;
-  if (task?.id === taskId) return <TaskForm key={taskId} task={task} />;
-  return present === undefined ? <Loading /> : <MissingScreen />;
+  if (task) return <TaskForm key={taskId} task={task} />;
+  return task === undefined ? <Loading /> : <MissingScreen />;
 };
 
 export default TaskEditor;

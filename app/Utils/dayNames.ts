@@ -19,6 +19,10 @@ export const fullDayName = (day: Day, today: Day): string =>
 export const shortDayName = (day: Day, today: Day): string =>
   spellDay(day, `ddd D MMM${yearUnlessThis(day, today)}`);
 
+/** In full, but short when it needs its year, so that it keeps to one line on a phone. */
+export const headingDayName = (day: Day, today: Day): string =>
+  (yearUnlessThis(day, today) ? shortDayName : fullDayName)(day, today);
+
 /** `Tomorrow`, or `Wed 20 Jan` for a day further off. */
 export const familiarDayName = (day: Day, today: Day): string =>
   NEAR_DAYS[daysBetween(today, day) + 1] ?? shortDayName(day, today);

@@ -40,6 +40,7 @@ const useStyles = themedStyles((theme) => ({
     maxWidth: '100%',
     minHeight: SIZE.target,
     paddingHorizontal: 14,
+    paddingVertical: 4,
     borderRadius: RADIUS.card + 7,
     borderWidth: 1.5,
     borderColor: theme.card,

@@ -37,25 +37,35 @@ const Stepper: FC<StepperProps> = ({
   );
   return (
     <View style={styles.bar}>
-      {onTitlePress ? (
-        <Touchable onPress={onTitlePress} style={styles.title}>
-          {name}
-          <Icon name="chevron-down" size={15} color={quiet} />
-        </Touchable>
-      ) : (
-        name
-      )}
-      <View style={styles.controls}>
+      <View style={styles.words}>
+        {onTitlePress ? (
+          <Touchable onPress={onTitlePress} style={styles.title}>
+            {name}
+            <Icon name="chevron-down" size={15} color={quiet} />
+          </Touchable>
+        ) : (
+          name
+        )}
         {children}
-        <IconButton boxed icon="chevron-back" label={previousLabel} onPress={() => onStep(-1)} />
-        <IconButton boxed icon="chevron-forward" label={nextLabel} onPress={() => onStep(1)} />
       </View>
+      <IconButton boxed icon="chevron-back" label={previousLabel} onPress={() => onStep(-1)} />
+      <IconButton boxed icon="chevron-forward" label={nextLabel} onPress={() => onStep(1)} />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  // Only the words wrap, so the arrows stay under the finger whatever the next name's length.
+  bar: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -5 },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    minHeight: SIZE.target,
+  },
   title: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -66,7 +76,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     borderRadius: RADIUS.field,
   },
-  controls: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto', marginRight: -5 },
 });
 
 export default Stepper;

@@ -8,8 +8,9 @@ import DayTasks from '@Components/tasks/DayTasks';
 import { DATES, SCREEN_NAMES } from '@Constants/strings/common';
 import { useGoal } from '@Hooks/useGoals';
 import { useToday } from '@Hooks/useToday';
+import { NO_GOAL } from '@Rules/goals';
 import type { ScreenProps } from '@Types/navigation';
-import { fullDayName } from '@Utils/dayNames';
+import { headingDayName } from '@Utils/dayNames';
 import { addDays } from '@Utils/days';
 
 /** One date, filtered to one goal: what a cell of the Super Calendar opens. */
@@ -24,16 +25,19 @@ const GoalDay: FC<ScreenProps<'GoalDay'>> = ({ route, navigation }) => {
       title={goal.name}
       color={goal.color}
       action={
-        <IconButton
-          icon="add"
-          size={26}
-          label={SCREEN_NAMES.newTask}
-          onPress={() => navigation.navigate('TaskEditor', { day, goalId })}
-        />
+        goal !== NO_GOAL &&
+        !goal.archived && (
+          <IconButton
+            icon="add"
+            size={26}
+            label={SCREEN_NAMES.newTask}
+            onPress={() => navigation.navigate('TaskEditor', { day, goalId })}
+          />
+        )
       }
     >
       <Stepper
-        title={fullDayName(day, today)}
+        title={headingDayName(day, today)}
         previousLabel={DATES.previousDay}
         nextLabel={DATES.nextDay}
         onStep={(direction) => navigation.setParams({ day: addDays(day, direction) })}

@@ -12,7 +12,7 @@ import { useToday } from '@Hooks/useToday';
 import { useView } from '@Hooks/useView';
 import { sumOfRings } from '@Rules/rings';
 import type { Day } from '@Types/time';
-import { distanceName, fullDayName } from '@Utils/dayNames';
+import { distanceName, headingDayName } from '@Utils/dayNames';
 
 import { useTodayStyles } from '../styles';
 import DayMenu, { type DayMenuStep } from './DayMenu';
@@ -41,7 +41,7 @@ const DayHeading: FC<DayProps> = ({ day, onChoose }) => {
         <AppText quiet>
           {[distanceName(day, today), !isToday && progress].filter(Boolean).join(' · ')}
         </AppText>
-        <AppText variant="heading">{fullDayName(day, today)}</AppText>
+        <AppText variant="heading">{headingDayName(day, today)}</AppText>
       </Touchable>
       <View style={styles.headingEnd}>
         {isToday ? (
@@ -51,7 +51,6 @@ const DayHeading: FC<DayProps> = ({ day, onChoose }) => {
         ) : (
           <Button
             kind="link"
-            icon="return-up-back"
             label={DATES.today}
             aria-label={DATES.backToToday}
             onPress={() => onChoose(today)}

@@ -5,16 +5,23 @@ import { useTheme } from '@Contexts/ThemeProvider';
 
 import AppText from '../basics/AppText';
 import { LAYOUT } from '../basics/layoutStyles';
+import { useKeptInView } from '../tasks/quickAdd/useKeptInView';
 
 export interface FieldProps {
   label: string;
   error?: string;
 }
 
-const Field: FC<FieldProps & { children: ReactNode }> = ({ label, error, children }) => {
+interface FieldFrameProps extends FieldProps {
+  isKeptInView?: boolean;
+  children: ReactNode;
+}
+
+const Field: FC<FieldFrameProps> = ({ label, error, isKeptInView = false, children }) => {
+  const view = useKeptInView(isKeptInView);
   const { danger } = useTheme();
   return (
-    <View style={[LAYOUT.stack, styles.field]}>
+    <View ref={view} collapsable={false} style={[LAYOUT.stack, styles.field]}>
       <AppText>{label}</AppText>
       {children}
       {error !== undefined && (

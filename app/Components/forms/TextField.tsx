@@ -35,8 +35,9 @@ const TextField = <Values extends FieldValues>({
     fieldState: { error },
   } = useController({ control, name, rules });
 
+  // iOS scrolls only a one-line field clear of the keyboard.
   return (
-    <Field label={label} error={error?.message}>
+    <Field label={label} error={error?.message} isKeptInView={isFocused && input.multiline}>
       <TextInput
         ref={ref}
         aria-label={label}

@@ -37,6 +37,7 @@ export const TASK_EDITOR = {
   memoPlaceholder: 'Anything worth remembering',
   routine: 'Routine',
   deletedRoutine: 'A deleted routine',
+  deletedMeanwhile: 'This task was deleted while you edited it. Restore it from Recently deleted.',
 } as const;
 
 export const TASK_DETAIL = {

@@ -60,6 +60,9 @@ export const useTaskEditor = ({ task, day, goalId }: TaskStart): TaskEditorState
         ...changedFields(opened, input),
         ...(chosen && { date: input.date }),
       });
+      if (planner.views.task(task.id) === null) {
+        showToast({ message: TASK_EDITOR.deletedMeanwhile, isProblem: true });
+      }
     } else {
       await createTask(planner, input);
       const place = input.date ? shortDayName(input.date, today) : SCREEN_NAMES.inbox;

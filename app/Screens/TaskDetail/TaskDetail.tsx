@@ -27,7 +27,6 @@ import { useOpenTask } from '@Hooks/useOpenTask';
 import { useToday } from '@Hooks/useToday';
 import { attemptWithUndo } from '@Services/feedback';
 import { deleteTask } from '@Store/actions/tasks';
-import type { Task } from '@Types/entities';
 import type { ScreenProps } from '@Types/navigation';
 import { familiarDayName } from '@Utils/dayNames';
 

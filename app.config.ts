@@ -118,6 +118,7 @@ const config: ExpoConfig = {
     './plugins/withAndroidAccent.ts',
     './plugins/withNotificationIcon.ts',
     './plugins/withPhoneSplash.ts',
+    './plugins/withPrivateWidgetPictures.ts',
     './plugins/withShortcutLink.ts',
     './plugins/withUprightPhones.ts',
     '@bacons/apple-targets',

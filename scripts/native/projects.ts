@@ -88,6 +88,7 @@ const checkAndroid = async (android: string): Promise<void> => {
     `<receiver android:name=".widget.${ANDROID_WIDGET}"`,
     'android.appwidget.action.APPWIDGET_UPDATE',
     'android:scheme="dayrondo"',
+    'RNWidgetImageProvider" tools:node="remove"',
   );
   const code = join(main, 'java', ...APP_ID.split('.'));
   assertHolds(join(code, `widget/${ANDROID_WIDGET}.java`), 'extends RNWidgetProvider');

@@ -9,4 +9,10 @@ config.transformer.getTransformOptions = async (...request) => {
   return { ...options, transform: { ...options.transform, inlineRequires: true } };
 };
 
+// Settings are compiled into the code, so a change of one must not be served from the cache.
+config.cacheVersion += Object.entries(process.env)
+  .filter(([name]) => name.startsWith('EXPO_PUBLIC_GOOGLE_'))
+  .sort()
+  .join();
+
 module.exports = config;

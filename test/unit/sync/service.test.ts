@@ -146,6 +146,13 @@ describe('the status', () => {
     expect(status()).toMatchObject({ state: 'error', hindrance: 'unreachable' });
   });
 
+  it('counts changes on request, without a pass', async () => {
+    const { planner, folder, controls, status } = await launch();
+    await addTask(planner, 'Read');
+    await controls.recount();
+    expect([status().waiting, folder.calls]).toEqual([2, ['list']]);
+  });
+
   it('blames the device when its storage is full', async () => {
     const { mmkv, controls, status } = await launch();
     mmkv.beforeWrite = () => {

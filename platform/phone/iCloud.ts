@@ -9,6 +9,7 @@ import {
 
 import type { CloudFault, CloudFolder } from '@Types/cloud';
 import { CloudError } from '@Utils/cloudError';
+import { breathe } from '@Utils/pacing';
 import { createSignal } from '@Utils/signal';
 
 import { readUploadState } from '../../modules/icloud-uploads/uploadState';
@@ -17,10 +18,22 @@ import { placeholderFor, realNames } from '../iCloudPlaceholders';
 import type { CloudAccess } from '../lazyCloud';
 
 const ROOT = '/';
+const BYTES_DECODED_AT_ONCE = 64 * 1024;
 const NOT_HERE = [Code.FILE_NOT_FOUND, Code.READ_ERROR, Code.FILE_NOT_DOWNLOADABLE];
 
 const hasCode = (error: unknown, codes: Code[]): boolean =>
   error instanceof CloudStorageError && codes.includes(error.code);
+
+/** A phone's decoder is written in JavaScript, and a full file in one go would freeze the screen. */
+const textOf = async (bytes: Uint8Array): Promise<string> => {
+  const decoder = new TextDecoder();
+  let text = '';
+  for (let start = 0; start < bytes.length; start += BYTES_DECODED_AT_ONCE) {
+    if (start > 0) await breathe();
+    text += decoder.decode(bytes.subarray(start, start + BYTES_DECODED_AT_ONCE), { stream: true });
+  }
+  return text + decoder.decode();
+};
 
 /** A full account still takes writes on the device, which would pass for being synced. */
 const checkRoom = async (): Promise<void> => {
@@ -58,8 +71,9 @@ export const createICloudAccess = (): CloudAccess => {
       }
     },
     write: async (name, bytes) => {
+      const text = await textOf(bytes);
       await checkRoom();
-      await inFolder(() => storage.writeFile(name, new TextDecoder().decode(bytes)));
+      await inFolder(() => storage.writeFile(name, text));
     },
     remove: async (name) => {
       // The file that replaces this one may not have left the device.

@@ -103,7 +103,7 @@ describe.each([
   });
 
   it('takes a file of 6 MB', async () => {
-    const bytes = bytesOf('0123456789é'.repeat(500_000));
+    const bytes = bytesOf('012345678é'.repeat(550_000));
     await folder.write('a-1.json', bytes);
     expect(Buffer.compare(await otherDevice.read('a-1.json'), bytes)).toBe(0);
   });

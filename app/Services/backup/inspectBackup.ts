@@ -9,8 +9,10 @@ import type { StampedRecord } from '@Types/records';
 import type { Instant } from '@Types/time';
 import { sameJson } from '@Utils/json';
 import { inSlices, type ReportProgress } from '@Utils/pacing';
+import { calendarDayAt } from '@Utils/wallClock';
 
 import { BackupError } from './backupError';
+import { deletedRoutineTasks } from './deletedRoutineTasks';
 
 /** What a backup holds and what restoring it would do. Deletion markers are in none of the counts. */
 export interface BackupPreview {
@@ -45,7 +47,7 @@ const tally = (preview: BackupPreview, saved: StampedRecord, here?: StampedRecor
 
 /** Changes nothing. Rejects with a `BackupError` when the file can't be restored. */
 export const inspectBackup = async (
-  { repository }: Planner,
+  planner: Planner,
   file: Pick<PickedFile, 'size' | 'bytes'>,
   onProgress?: ReportProgress,
 ): Promise<BackupPreview> => {
@@ -69,10 +71,17 @@ export const inspectBackup = async (
     records: contents.records,
   };
   const compareSlice = async (slice: StampedRecord[]): Promise<void> => {
-    const stored = await repository.read({ keys: slice.map(keyOf) });
+    const stored = await planner.repository.read({ keys: slice.map(keyOf) });
     const here = new Map(stored.map(({ record }) => [keyOf(record), record]));
     for (const saved of slice) tally(preview, saved, here.get(keyOf(saved)));
   };
   await inSlices(contents.records, RECORDS_PER_COMMIT, compareSlice, inHalf(1));
-  return preview;
+
+  const savedOn = calendarDayAt(preview.lastChangeAt ?? 0);
+  const routineTasks = await deletedRoutineTasks(planner, contents.records, savedOn);
+  return {
+    ...preview,
+    deletedSince: preview.deletedSince + routineTasks.length,
+    records: contents.records.concat(routineTasks),
+  };
 };

@@ -3,11 +3,14 @@ import { BACKUP_ERRORS } from '@Constants/strings/backupErrors';
 import { inspectBackup } from '@Services/backup/inspectBackup';
 import { makeBackup } from '@Services/backup/makeBackup';
 import { restoreBackup } from '@Services/backup/restoreBackup';
+import { statsOf } from '@Services/stats';
 import { purgeOldDeletions } from '@Store/actions/deleted';
-import { deleteGoalAndTasks } from '@Store/actions/goals';
+import { deleteGoalAndTasks, setGoalArchived } from '@Store/actions/goals';
 import { deleteTask, editTask, setTaskDone } from '@Store/actions/tasks';
+import { arrival, commitEach } from '@Store/edits';
 import { MAX_FILE_BYTES } from '@Sync/changeFile';
 
+import { longHistory } from '../../../dev/samples/longHistory';
 import { bytesOf, changeFileOf } from '../../support/memoryCloud';
 import {
   addRoutine,
@@ -16,8 +19,9 @@ import {
   taskById,
   tasksOn,
   titlesOn,
+  TODAY,
 } from '../../support/testPlanner';
-import { addManyTasks, contentsOf, twoDevices } from '../../support/twoDevices';
+import { contentsOf, twoDevices } from '../../support/twoDevices';
 
 const fileOf = (content) => {
   const bytes = bytesOf(content);
@@ -32,6 +36,18 @@ const restore = async (planner, file, options) => {
   return preview;
 };
 
+const statsOfEveryMonth = (planner) =>
+  Promise.all(
+    planner.views.monthsInUse().map((month) => planner.read(() => statsOf(planner, month))),
+  );
+
+/** None of its tasks is stored: the routine alone stands for them. */
+const addRoutineInDecember = async (planner) => {
+  planner.device.clock.set('2026-12-20T09:00');
+  await addRoutine(planner, 'Run');
+  planner.device.clock.set(`${TODAY}T09:00`);
+};
+
 describe('a backup', () => {
   it('is one change file, named after the day', async () => {
     const { name, parts } = await makeBackup(await openPlanner());
@@ -39,15 +55,22 @@ describe('a backup', () => {
     expect(JSON.parse(parts.join(''))).toMatchObject({ version: 1, records: [] });
   });
 
-  it('takes a long history to an empty device, reporting progress', async () => {
+  it('gives an empty device the same records and stats, reporting progress', async () => {
     const [source, empty] = [await openPlanner(), await openPlanner()];
-    await addManyTasks(source, 2000);
+    await commitEach(source, longHistory({ today: TODAY, tasks: 2000 }), arrival);
+    await addRoutineInDecember(source);
+    for (const task of await tasksOn(source, '2026-12-25')) await deleteTask(source, task);
+    await setGoalArchived(source, source.store.getState().goals[1], true);
     const [inspecting, restoring] = [jest.fn(), jest.fn()];
     const preview = await inspectBackup(empty, await backupOf(source), inspecting);
-    expect([preview.counts.task, preview.counts.goal, preview.added]).toEqual([2000, 1, 2001]);
+    expect(preview.counts).toMatchObject({ goal: 8, task: 1985, routine: 1 });
+    expect(preview.added).toBe(1994 + preview.counts.timerSession);
     expect(empty.device.mmkv.values.size).toBe(0);
     await restoreBackup(empty, preview, { onProgress: restoring });
     expect(await contentsOf(empty)).toBe(await contentsOf(source));
+    const stats = await statsOfEveryMonth(empty);
+    expect(stats).toEqual(await statsOfEveryMonth(source));
+    expect(stats.filter(({ done, seconds }) => done > 0 && seconds > 0)).toHaveLength(6);
     expect(inspecting).toHaveBeenLastCalledWith(100, 100);
     expect(restoring.mock.calls.length).toBeGreaterThan(10);
   }, 30_000);
@@ -109,6 +132,36 @@ describe('restoring', () => {
       expect([await titlesOn(b, '2027-01-09'), await titlesOn(b, today)]).toEqual([[], ['Run']]);
     },
   );
+
+  it('brings back the missed days of a deleted routine, so the rates are as they were', async () => {
+    const planner = await openPlanner();
+    await addRoutineInDecember(planner);
+    await setTaskDone(planner, (await tasksOn(planner, '2027-01-02'))[0], true);
+    const [file, stats] = [await backupOf(planner), await statsOfEveryMonth(planner)];
+    await deleteTask(planner, (await tasksOn(planner, '2027-01-12'))[0]);
+    await deleteGoalAndTasks(planner, planner.store.getState().goals[0]);
+
+    // The goal, its routine, the 19 days before today and 12 January.
+    expect(await restore(planner, file)).toMatchObject({ deletedSince: 22, counts: { task: 1 } });
+    expect(await titlesOn(planner, '2027-01-03')).toEqual([]);
+    await restore(planner, file, { bringBack: true });
+    expect(await statsOfEveryMonth(planner)).toMatchObject(
+      stats.map(({ rate, days }) => ({ rate, days })),
+    );
+  });
+
+  it('invents no missed day where a routine was ticked after the backup, then purged', async () => {
+    const planner = await openPlanner();
+    await addRoutine(planner, 'Run');
+    const file = await backupOf(planner);
+    planner.device.clock.advance(2 * DAY_MS);
+    await setTaskDone(planner, (await tasksOn(planner, '2027-01-09'))[0], true);
+    await deleteGoalAndTasks(planner, planner.store.getState().goals[0]);
+    planner.device.clock.advance(40 * DAY_MS);
+    await purgeOldDeletions(planner);
+    await restore(planner, file, { bringBack: true });
+    expect([await titlesOn(planner), await titlesOn(planner, '2027-01-09')]).toEqual([['Run'], []]);
+  });
 
   it('counts an invalid record and restores the rest', async () => {
     const planner = await openPlanner();

@@ -29,7 +29,7 @@ const timerSecondsOf = ({ views }: Planner, task: Task): number =>
 /** Builds the spreadsheet and hands it to the user. Rejects when either step fails. */
 export const exportTasks = async (
   planner: Planner,
-  { range, withInbox }: ExportChoice,
+  { range: { first, last }, withInbox }: ExportChoice,
   onProgress?: ReportProgress,
 ): Promise<ExportResult> => {
   await planner.read((views) => views.allSessions());
@@ -55,8 +55,7 @@ export const exportTasks = async (
     await write(byGoal.flatMap(({ tasks }) => tasks));
   };
 
-  const inRange = (day: Day): boolean =>
-    range === 'everything' || (day >= range.first && day <= range.last);
+  const inRange = (day: Day): boolean => day >= (first ?? day) && day <= (last ?? day);
   const daysByMonth = planner.views
     .monthsInUse()
     .map((month) => daysOfMonth(month).filter(inRange))
@@ -70,11 +69,8 @@ export const exportTasks = async (
   }
   if (rows === 0) return { outcome: 'nothingToExport' };
 
-  const { today } = getState();
-  const fileName =
-    range === 'everything'
-      ? sheetFileName(daysWritten[0] ?? today, daysWritten[daysWritten.length - 1] ?? today)
-      : sheetFileName(range.first, range.last);
+  const opening = first ?? daysWritten[0] ?? last ?? getState().today;
+  const fileName = sheetFileName(opening, last ?? daysWritten[daysWritten.length - 1] ?? opening);
   await planner.device.files.handOver({ name: fileName, type: 'text/csv', parts });
   return { outcome: 'exported', fileName, rows };
 };

@@ -24,7 +24,8 @@ const Export: FC = () => {
   });
   const [notice, setNotice] = useState<NoticeProps | null>(null);
   const [progress, run] = useLongWork();
-  const isBackwards = choice.range !== 'everything' && choice.range.last < choice.range.first;
+  const { first, last } = choice.range;
+  const isBackwards = Boolean(first && last && last < first);
 
   const change = (part: Partial<ExportChoice>): void => {
     setChoice({ ...choice, ...part });

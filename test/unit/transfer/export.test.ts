@@ -62,7 +62,7 @@ test('an empty range hands nothing over, unless the Inbox is asked for and has t
   ]);
 });
 
-test('a range includes both ends, and everything is named after its first and last task', async () => {
+test('a range includes both ends, and an open end is named after the outermost task', async () => {
   const planner = await openPlanner();
   for (const date of ['2026-11-30', '2026-12-01', '2026-12-31', '2027-01-01'])
     await addTask(planner, date, { date });
@@ -70,9 +70,18 @@ test('a range includes both ends, and everything is named after its first and la
   expect(rows.map(([date]) => date)).toEqual(['2026-12-01', '2026-12-31']);
 
   const onProgress = jest.fn();
-  const result = await exportTasks(planner, { range: 'everything', withInbox: false }, onProgress);
+  const result = await exportTasks(planner, { range: {}, withInbox: false }, onProgress);
   expect(result.fileName).toBe('tasks_2026-11-30_2027-01-01.csv');
   expect(onProgress).toHaveBeenLastCalledWith(3, 3);
+
+  expect(await exportTasks(planner, { range: { last: '2026-12-15' } })).toMatchObject({
+    rows: 2,
+    fileName: 'tasks_2026-11-30_2026-12-15.csv',
+  });
+  expect(await exportTasks(planner, { range: { first: '2026-12-01' } })).toMatchObject({
+    rows: 3,
+    fileName: 'tasks_2026-12-01_2027-01-01.csv',
+  });
 });
 
 test("includes routines' tasks with their timer time, and archived goals with their Inbox", async () => {

@@ -34,7 +34,7 @@ export const bringIn = async (planner, ...files) => {
 };
 
 export const exportedText = async (planner, choice = {}) => {
-  await exportTasks(planner, { range: 'everything', withInbox: true, ...choice });
+  await exportTasks(planner, { range: {}, withInbox: true, ...choice });
   return planner.device.files.handedOver.pop()?.text ?? '';
 };
 

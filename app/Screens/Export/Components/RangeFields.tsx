@@ -18,7 +18,6 @@ interface RangeFieldsProps {
 
 const RangeFields: FC<RangeFieldsProps> = ({ range, error, onChange }) => {
   const today = useToday();
-  const days = range === 'everything' ? null : range;
   return (
     <>
       <Field label={EXPORT.range}>
@@ -39,15 +38,15 @@ const RangeFields: FC<RangeFieldsProps> = ({ range, error, onChange }) => {
       <DateField
         label={EXPORT.from}
         placeholder={EXPORT.firstTask}
-        value={days?.first ?? null}
-        onChange={(first) => onChange({ first, last: days?.last ?? today })}
+        value={range.first ?? null}
+        onChange={(first) => onChange({ ...range, first })}
       />
       <DateField
         label={EXPORT.to}
         placeholder={EXPORT.lastTask}
-        value={days?.last ?? null}
+        value={range.last ?? null}
         error={error}
-        onChange={(last) => onChange({ first: days?.first ?? last, last })}
+        onChange={(last) => onChange({ ...range, last })}
       />
     </>
   );

@@ -67,7 +67,7 @@ test('a backup moves everything to a new device, and can bring back deletions', 
   await checkbox(otherDevice, /^Bring back what was deleted/).check();
   await button(otherDevice, 'Restore').click();
   await expect(text(otherDevice, 'Backup restored')).toBeVisible();
-  await openApp(otherDevice, '/');
+  await button(otherDevice, 'Go to Today').click();
   await expect(otherDevice.getByRole('checkbox')).toHaveAccessibleName('Read');
 });
 

@@ -86,4 +86,7 @@ export const BACKUP = {
   bringBackLine: (count: number) => `${counted(count, 'record')} deleted since this backup`,
   restore: 'Restore',
   restored: 'Backup restored',
+  restoredLine: 'It has been merged with what was on this device.',
+  interrupted:
+    'The restore stopped part-way: this device’s storage may be full. Restore again to add the rest.',
 } as const;

@@ -1,4 +1,5 @@
 import { type FC, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '@Components/basics/AppText';
 import Button from '@Components/basics/Button';
@@ -9,22 +10,25 @@ import CheckRow from '@Components/forms/CheckRow';
 import StackScreen from '@Components/layout/StackScreen';
 import { SCREEN_NAMES } from '@Constants/strings/common';
 import { BACKUP, CHOOSE_FILE } from '@Constants/strings/transfer';
+import { TROUBLE } from '@Constants/strings/trouble';
 import { usePlanner } from '@Contexts/PlannerProvider';
 import { useLongWork } from '@Hooks/useLongWork';
 import { BackupError } from '@Services/backup/backupError';
 import { type BackupPreview, inspectBackup } from '@Services/backup/inspectBackup';
 import { restoreBackup } from '@Services/backup/restoreBackup';
-import { attempt } from '@Services/feedback';
+import { showToast } from '@Services/feedback';
+import type { ScreenProps } from '@Types/navigation';
 
 import BackupSummary from './Components/BackupSummary';
 
-const Restore: FC = () => {
+const Restore: FC<ScreenProps<'Restore'>> = ({ navigation }) => {
   const planner = usePlanner();
   const [chosen, setChosen] = useState<{ name: string; preview: BackupPreview } | null>(null);
   const [bringBack, setBringBack] = useState(false);
   const [notice, setNotice] = useState<NoticeProps | null>(null);
   const [progress, run] = useLongWork();
   const isBusy = Boolean(progress);
+  const isRestored = notice !== null && !notice.isProblem;
 
   const startOver = (withNotice: NoticeProps | null): void => {
     setChosen(null);
@@ -50,9 +54,18 @@ const Restore: FC = () => {
 
   const restore = (preview: BackupPreview): Promise<void> =>
     run(BACKUP.restoring, async (onProgress) => {
-      if (await attempt(() => restoreBackup(planner, preview, { bringBack, onProgress })))
-        startOver({ message: BACKUP.restored });
+      setNotice(null);
+      const outcome = await restoreBackup(planner, preview, { bringBack, onProgress }).then(
+        () => ({ message: BACKUP.restored, isProblem: false }),
+        () => ({ message: BACKUP.interrupted, isProblem: true }),
+      );
+      if (outcome.isProblem) setNotice(outcome);
+      else startOver(outcome);
+      // A long restore goes on after its screen is left.
+      if (!navigation.isFocused()) showToast(outcome);
     });
+
+  const goToToday = (): void => navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
 
   return (
     <StackScreen
@@ -61,7 +74,7 @@ const Restore: FC = () => {
         <>
           <Button
             grow
-            kind={chosen ? 'plain' : 'filled'}
+            kind={chosen || isRestored ? 'plain' : 'filled'}
             label={CHOOSE_FILE}
             disabled={isBusy}
             onPress={choose}
@@ -78,25 +91,36 @@ const Restore: FC = () => {
       }
     >
       {progress && <ProgressBar {...progress} />}
-      {notice && <Notice {...notice} />}
+      {notice?.isProblem && <Notice {...notice} />}
       {chosen && <BackupSummary {...chosen} />}
       {chosen && chosen.preview.deletedSince > 0 && (
         <CheckRow
           title={BACKUP.bringBack}
           subtitle={BACKUP.bringBackLine(chosen.preview.deletedSince)}
           checked={bringBack}
-          onChange={setBringBack}
+          onChange={(checked) => isBusy || setBringBack(checked)}
         />
       )}
       {chosen ? (
         <AppText variant="label" quiet>
           {BACKUP.intro}
         </AppText>
+      ) : isRestored ? (
+        <View role="status" style={styles.place}>
+          <EmptyState
+            icon="checkmark"
+            title={notice.message}
+            line={BACKUP.restoredLine}
+            action={{ label: TROUBLE.goToToday, onPress: goToToday }}
+          />
+        </View>
       ) : (
         <EmptyState icon="push-outline" title={BACKUP.invitation} line={BACKUP.intro} />
       )}
     </StackScreen>
   );
 };
+
+const styles = StyleSheet.create({ place: { flexGrow: 1 } });
 
 export default Restore;

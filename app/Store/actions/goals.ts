@@ -85,7 +85,7 @@ export const deleteGoalAndTasks = async (planner: Planner, goal: Goal): Promise<
   await commitEach(planner, tasks, ({ id }) => revision('task', id, { deletedAt }));
   const now = planner.device.clock.now();
   await planner.repository.commit([
-    ...tasks.flatMap(({ id }) => timerEndsFor(planner, id, 'deletion', now)),
+    ...tasks.flatMap(({ id }) => timerEndsFor(planner, id, now)),
     revision('goal', goal.id, { deletedAt }),
   ]);
   return () =>

@@ -74,7 +74,7 @@ export const setTaskDone = async (planner: Planner, task: Task, done: boolean): 
   };
   await planner.repository.commit([
     taskRevision(task, decide),
-    ...(done ? timerEndsFor(planner, task.id, 'tick', now) : []),
+    ...(done ? timerEndsFor(planner, task.id, now) : []),
   ]);
 };
 
@@ -93,7 +93,7 @@ export const tickShownCopy = async (
   const startedAt = planner.views.runningSession()?.startedAt ?? Infinity;
   await planner.repository.commit([
     arrival(ticked),
-    ...(startedAt <= tappedAt ? timerEndsFor(planner, shown.id, 'tick', tappedAt) : []),
+    ...(startedAt <= tappedAt ? timerEndsFor(planner, shown.id, tappedAt) : []),
   ]);
 };
 
@@ -144,7 +144,7 @@ export const duplicateTask = async (planner: Planner, task: Task): Promise<Undo>
 export const deleteTask = async (planner: Planner, task: Task): Promise<Undo> => {
   const outcomes = await planner.repository.commit([
     taskRevision(task, { deletedAt: planner.nextInstant() }),
-    ...timerEndsFor(planner, task.id, 'deletion', planner.device.clock.now()),
+    ...timerEndsFor(planner, task.id, planner.device.clock.now()),
   ]);
   return undoOf(
     planner,

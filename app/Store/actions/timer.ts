@@ -47,12 +47,7 @@ const overtakenEnds = ({ views }: Planner): Edit[] =>
  * Ends this task's timer along with a tick or a deletion. A session of over 12 hours is only
  * paused: it may not be saved until the user has been asked.
  */
-export const timerEndsFor = (
-  planner: Planner,
-  taskId: string,
-  _cause: 'tick' | 'deletion',
-  at: Instant,
-): Edit[] => {
+export const timerEndsFor = (planner: Planner, taskId: string, at: Instant): Edit[] => {
   const running = planner.views.runningSession();
   if (running?.taskId !== taskId) return [];
   const decide = (stored: TimerSession): Partial<SessionTimes> =>

@@ -2,7 +2,7 @@ import type { FC } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import AppText from '@Components/basics/AppText';
+import AppText, { crampedText } from '@Components/basics/AppText';
 import { LAYOUT } from '@Components/basics/layoutStyles';
 import Loading from '@Components/basics/Loading';
 import NoGoalsYet from '@Components/layout/NoGoalsYet';
@@ -17,6 +17,7 @@ import { ROW_INSET, useCalendarStyles } from '../styles';
 import GoalMonthRow from './GoalMonthRow';
 
 const ROOM_FOR_EVERY_NUMBER = 19;
+const NUMBER_TEXT = crampedText(12);
 
 interface SuperCalendarProps {
   month: Month;
@@ -59,7 +60,8 @@ const SuperCalendar: FC<SuperCalendarProps> = ({ month, width }) => {
                 variant="tiny"
                 quiet
                 centered
-                style={[styles.dayNumber, day === today && styles.todayNumber]}
+                {...NUMBER_TEXT}
+                style={[NUMBER_TEXT.style, styles.dayNumber, day === today && styles.todayNumber]}
               >
                 {dayOfMonth(day)}
               </AppText>

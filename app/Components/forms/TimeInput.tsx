@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { type FC, useState } from 'react';
 import { Platform } from 'react-native';
 
@@ -40,14 +40,22 @@ const TimeInput: FC<TimeInputProps> = ({
   const timeName = useTimeName();
   const [draft, setDraft] = useState<Date | null>(null);
 
-  const open = (): void => {
-    const nextHour = new Date(new Date(clock.now() + HOUR_MS).setMinutes(0));
-    setDraft(asDate(value ?? asTime(nextHour)));
-  };
   const cancel = (): void => setDraft(null);
   const choose = (date: Date): void => {
     setDraft(null);
     onChange(asTime(date));
+  };
+  const open = (): void => {
+    const nextHour = new Date(new Date(clock.now() + HOUR_MS).setMinutes(0));
+    const first = asDate(value ?? asTime(nextHour));
+    if (Platform.OS !== 'android') return setDraft(first);
+    // As a component, Android's clock would jump back to its first value on every render.
+    DateTimePickerAndroid.open({
+      mode: 'time',
+      value: first,
+      is24Hour: shell.uses24HourClock(),
+      onValueChange: (_event, date) => choose(date),
+    });
   };
 
   return (
@@ -59,16 +67,7 @@ const TimeInput: FC<TimeInputProps> = ({
         placeholder={placeholder}
         onPress={open}
       />
-      {draft && Platform.OS === 'android' && (
-        <DateTimePicker
-          mode="time"
-          value={draft}
-          is24Hour={shell.uses24HourClock()}
-          onValueChange={(_event, date) => choose(date)}
-          onDismiss={cancel}
-        />
-      )}
-      {draft && Platform.OS === 'ios' && (
+      {draft && (
         <Dialog title={label} onClose={cancel}>
           <DateTimePicker
             mode="time"

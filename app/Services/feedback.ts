@@ -61,11 +61,21 @@ export const undoLast = async (): Promise<void> => {
   if (last) await takeBack(last);
 };
 
+const keep = (step: UndoStep): void => {
+  undoSteps = [...undoSteps, step].slice(-UNDO_STEPS_KEPT);
+};
+
 export const offerUndo = (message: string, undo: Undo): void => {
   const step = { message, undo };
-  undoSteps = [...undoSteps, step].slice(-UNDO_STEPS_KEPT);
+  keep(step);
   showToast({ message, action: { label: COMMON.undo, run: () => takeBack(step) } });
 };
 
 export const attemptWithUndo = (message: string, write: () => Promise<Undo>): Promise<boolean> =>
   attempt(async () => offerUndo(message, await write()));
+
+/** For a step too small for a toast, which the keyboard can still undo. */
+export const attemptWithQuietUndo = (
+  message: string,
+  write: () => Promise<Undo>,
+): Promise<boolean> => attempt(async () => keep({ message, undo: await write() }));

@@ -11,6 +11,7 @@ export const TASKS = {
   addTask: 'Add a task',
   movedTo: (place: string) => `Moved to ${place}`,
   addedTo: (place: string) => `Added to ${place}`,
+  ticked: (title: string, done: boolean) => `${done ? 'Ticked' : 'Unticked'} ${title}`,
   duplicated: 'Task duplicated',
   deleted: 'Task deleted',
 } as const;

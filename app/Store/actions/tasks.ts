@@ -17,6 +17,7 @@ import {
   undoOf,
   withdrawal,
 } from '../edits';
+import type { Outcome } from '../persistence/applyEdit';
 import type { Planner } from '../planner';
 import { timerEndsFor } from './timer';
 
@@ -66,16 +67,24 @@ const tickOf = ({ date, reminderAt }: Task, at: Instant): Changes<'task'> => ({
   reminderAt,
 });
 
-export const setTaskDone = async (planner: Planner, task: Task, done: boolean): Promise<void> => {
+/** A timer that ended along with the change stays ended. */
+const undoOfTask = (planner: Planner, outcomes: readonly Outcome[]): Undo =>
+  undoOf(
+    planner,
+    outcomes.filter(({ before }) => before.entity === 'task'),
+  );
+
+export const setTaskDone = async (planner: Planner, task: Task, done: boolean): Promise<Undo> => {
   const now = planner.device.clock.now();
   const decide = (stored: Task): Changes<'task'> => {
     if (stored.done === done) return {};
     return done ? tickOf(stored, now) : { done, doneAt: null };
   };
-  await planner.repository.commit([
+  const outcomes = await planner.repository.commit([
     taskRevision(task, decide),
     ...(done ? timerEndsFor(planner, task.id, now) : []),
   ]);
+  return undoOfTask(planner, outcomes);
 };
 
 /**
@@ -146,8 +155,5 @@ export const deleteTask = async (planner: Planner, task: Task): Promise<Undo> =>
     taskRevision(task, { deletedAt: planner.nextInstant() }),
     ...timerEndsFor(planner, task.id, planner.device.clock.now()),
   ]);
-  return undoOf(
-    planner,
-    outcomes.filter(({ before }) => before.entity === 'task'),
-  );
+  return undoOfTask(planner, outcomes);
 };

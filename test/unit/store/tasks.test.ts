@@ -1,6 +1,6 @@
 import { DAY_MS } from '@Constants/durations';
 import { planCarryOver } from '@Rules/carryOver';
-import { attemptWithUndo, toastStore, undoLast } from '@Services/feedback';
+import { attemptWithQuietUndo, attemptWithUndo, toastStore, undoLast } from '@Services/feedback';
 import { purgeOldDeletions, recentDeletions, restoreRecords } from '@Store/actions/deleted';
 import {
   carryOver,
@@ -138,6 +138,16 @@ describe('Undo', () => {
     expect(await answerToUndo()).toBe('Undone: Deleted');
     expect(await answerToUndo()).toBe('Not undone, to keep your later changes: Moved');
     expect((await taskById(planner, task.id)).date).toBe('2027-01-20');
+  });
+
+  it('takes back a tick before the move that preceded it', async () => {
+    const task = await addTask(planner, 'Read', { date: YESTERDAY });
+    await attemptWithUndo('Moved', () => moveTask(planner, task, TODAY));
+    await attemptWithQuietUndo('Ticked', () => setTaskDone(planner, task, true));
+    await undoLast();
+    expect(await tasksOn(planner)).toMatchObject([{ done: false, doneAt: null }]);
+    await undoLast();
+    expect(await titlesOn(planner, YESTERDAY)).toEqual(['Read']);
   });
 
   it('leaves a carried task on the day it was ticked', async () => {

@@ -21,7 +21,7 @@ import AfterLaunch from './Components/AfterLaunch';
 import PanedStack from './Components/PanedStack';
 import { linking } from './linking';
 import { goToToday, navigationRef } from './moves';
-import { replacingPanes } from './replacingPanes';
+import { panedRouter } from './panedRouter';
 import { type ScreenName, SCREENS } from './screens';
 import Tabs from './Tabs';
 
@@ -55,7 +55,7 @@ const Routes: FC = () => {
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         screenLayout={guarded}
-        UNSTABLE_router={replacingPanes}
+        UNSTABLE_router={panedRouter}
         layout={
           CAN_BE_WIDE
             ? ({ state, descriptors }) => <PanedStack state={state} descriptors={descriptors} />

@@ -18,6 +18,12 @@ const PARAM_CHECKS: Record<string, (value: unknown, screen: string) => boolean> 
 
 type State = ReturnType<typeof getStateFromPath>;
 
+/** What a page of Settings or Stats has behind it when it is opened by its address. */
+const BEHIND: Record<string, NonNullable<State>['routes']> = {
+  settings: [{ name: 'Tabs' }, { name: 'Settings' }],
+  stats: [{ name: 'Tabs', state: { routes: [{ name: 'Stats' }] } }],
+};
+
 const isSound = (state: State): boolean => {
   const route = state && findFocusedRoute(state);
   const params: Record<string, unknown> = { ...route?.params };
@@ -33,7 +39,7 @@ export const linking: LinkingOptions<StackParams> = {
     screens: {
       Tabs: {
         screens: {
-          Today: { path: 'day/:day?', alias: [''] },
+          Today: { path: 'day/:day?', alias: ['', 'index.html'] },
           Calendar: 'calendar',
           Inbox: 'inbox',
           Stats: 'stats',
@@ -50,8 +56,8 @@ export const linking: LinkingOptions<StackParams> = {
     const state = getStateFromPath(path, config);
     if (!state || !isSound(state))
       return { routes: [{ name: 'Tabs' }, { name: 'NotFound', path }] };
-    // A page of Settings opens with Settings behind it.
-    if (!/^\/?settings\/\w/.test(path)) return state;
-    return { routes: [{ name: 'Tabs' }, { name: 'Settings' }, ...state.routes.slice(-1)] };
+    const [, section] = /^\/?(settings|stats)\/\w/.exec(path) ?? [];
+    const behind = BEHIND[section ?? ''];
+    return behind ? { routes: [...behind, ...state.routes.slice(-1)] } : state;
   },
 };

@@ -1,9 +1,11 @@
 // Ways around the app for what stands outside any screen: the bar, the sidebar and shortcuts.
-import { CommonActions, createNavigationContainerRef } from '@react-navigation/native';
+import { createNavigationContainerRef } from '@react-navigation/native';
 
 import type { SIDEBAR_PAGES } from '@Constants/destinations';
 import type { StackParams, TabParams } from '@Types/navigation';
 import type { Day, Month } from '@Types/time';
+
+import { showPage } from './panedRouter';
 
 export const navigationRef = createNavigationContainerRef<StackParams>();
 
@@ -16,14 +18,8 @@ export const goToTab = (screen: keyof TabParams): void => {
 export const goToToday = (): void =>
   navigationRef.navigate('Tabs', { screen: 'Today' }, { pop: true });
 
-/** The page takes the place of whatever stands over the tabs. */
-export const goToPage = (name: (typeof SIDEBAR_PAGES)[number]['name']): void => {
-  const routes = navigationRef.getRootState()?.routes ?? [];
-  const page = routes.find((route) => route.name === name) ?? { name };
-  navigationRef.dispatch(
-    CommonActions.reset({ index: 1, routes: [routes[0], page] as { name: string }[] }),
-  );
-};
+export const goToPage = (name: (typeof SIDEBAR_PAGES)[number]['name']): void =>
+  navigationRef.dispatch(showPage(name));
 
 export interface ListOnShow {
   name: string;

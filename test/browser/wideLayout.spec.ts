@@ -44,6 +44,40 @@ test('list and detail stand side by side, and a resize keeps what is half typed'
   await expect(page).toHaveURL('/');
 });
 
+test('back and forward retrace every move in the sidebar, and close a menu', async ({ page }) => {
+  const [task] = await openApp(page, '/', twoTasks);
+  const moves = [
+    [button(page, 'Read'), `/task/${task.id}`, 'Read'],
+    [link(page, 'Inbox'), '/inbox', 'Inbox'],
+    [link(page, 'Goals'), '/goals', 'Goals'],
+    [link(page, 'Routines'), '/routines', 'Routines'],
+    [link(page, 'Calendar'), '/calendar', 'Calendar'],
+  ];
+  const expectPlace = async ([, address, title]) => {
+    await expect(page).toHaveTitle(`${title} – Dayrondo`);
+    await expect(page).toHaveURL(address);
+  };
+  for (const move of moves) {
+    await move[0].click();
+    await expectPlace(move);
+  }
+  await button(page, 'Read').click({ button: 'right' });
+  await expect(dialog(page, 'Read')).toBeVisible();
+  for (const move of [[null, '/', 'Today'], ...moves].reverse().slice(1)) {
+    await page.goBack();
+    await expectPlace(move);
+    await expect(dialog(page)).toHaveCount(0);
+  }
+  for (const move of moves) {
+    await page.goForward();
+    await expectPlace(move);
+  }
+
+  await openApp(page, '/stats/report/2027-01');
+  await button(page, 'Close').click();
+  await expect(page).toHaveURL('/stats');
+});
+
 test('back, forward and reload keep the place, and a bad address gets a friendly screen', async ({
   page,
 }) => {

@@ -1,4 +1,5 @@
-import { type FC, type ReactNode, useEffect } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { type FC, type ReactNode, use, useEffect, useEffectEvent } from 'react';
 import { Modal } from 'react-native';
 
 import { useReturnFocus } from '@Hooks/useReturnFocus';
@@ -13,9 +14,22 @@ let overlaysOpen = 0;
 
 export const isOverlayOpen = (): boolean => overlaysOpen > 0;
 
+/** The browser's Back, or a tapped reminder, can change the screen under an overlay. */
+const useCloseOnLeaving = (onClose: () => void): void => {
+  const navigation = use(NavigationContainerRefContext);
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    const openedOver = navigation?.getCurrentRoute()?.key;
+    return navigation?.addListener('state', () => {
+      if (navigation.getCurrentRoute()?.key !== openedOver) close();
+    });
+  }, [navigation]);
+};
+
 /** Holds the focus above the app, and closes on Escape or Android's back button. */
 const Overlay: FC<OverlayProps> = ({ title, onClose, children }) => {
   useReturnFocus();
+  useCloseOnLeaving(onClose);
   useEffect(() => {
     overlaysOpen += 1;
     return () => void (overlaysOpen -= 1);
@@ -26,7 +40,7 @@ const Overlay: FC<OverlayProps> = ({ title, onClose, children }) => {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
     >
       {children}

@@ -40,6 +40,10 @@
         outline: 2px solid light-dark(#405df0, #9db0ff);
         outline-offset: -2px;
       }
+      /* A second line, or the ring would vanish on a control that is filled with its colour. */
+      :focus-visible:not(input, textarea, [tabindex='-1']) {
+        box-shadow: inset 0 0 0 4px light-dark(#ffffff, #303334);
+      }
     </style>
   </head>
   <body>

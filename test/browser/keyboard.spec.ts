@@ -6,6 +6,7 @@ import {
   dialog,
   expect,
   field,
+  link,
   openApp,
   radio,
   ring,
@@ -27,6 +28,7 @@ test('the main path works by keyboard alone', async ({ page }) => {
   await openApp(page);
   await tabTo(page, button(page, 'Create goal'));
   await expect(button(page, 'Create goal')).toHaveCSS('outline-width', '2px');
+  await expect(button(page, 'Create goal')).toHaveCSS('box-shadow', /4px inset/);
   await keyboard.press('Enter');
   await expect(field(page, 'Name')).toBeFocused();
   await keyboard.type('Study\n');
@@ -39,7 +41,8 @@ test('the main path works by keyboard alone', async ({ page }) => {
   await keyboard.press('ArrowDown');
   await expect(checkbox(page, 'Notes 2/3 next?')).toBeFocused();
   await keyboard.press('Space');
-  await keyboard.press('2');
+  await tabTo(page, link(page, 'Calendar'));
+  await keyboard.press('Enter');
   await expect(page).toHaveTitle('Calendar – Dayrondo');
   await expect(ring(page, 'Study, 1 of 1 done').first()).toBeVisible();
 });

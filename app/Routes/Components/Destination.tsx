@@ -1,4 +1,4 @@
-import type { FC } from 'react';
+import type { FC, KeyboardEvent } from 'react';
 import { Platform } from 'react-native';
 
 import AppText, { crampedText } from '@Components/basics/AppText';
@@ -24,10 +24,16 @@ const Destination: FC<DestinationProps> = ({ icon, label, isCurrent, inBar, onPr
   const { text } = useTheme();
   const restingColor = inBar ? FIXED_COLORS.tabQuiet : text;
   const color = isCurrent ? FIXED_COLORS.onFill : restingColor;
+  // React Native Web leaves Enter on a link to the browser, which answers it only on an anchor.
+  const onKeyDown = (event: KeyboardEvent): void => {
+    if (event.key !== 'Enter' && event.key !== ' ') return;
+    event.preventDefault();
+    onPress();
+  };
   return (
     <Touchable
       {...(Platform.OS === 'web'
-        ? { role: 'link', 'aria-current': isCurrent && 'page' }
+        ? { role: 'link', 'aria-current': isCurrent && 'page', onKeyDown }
         : { role: 'tab', 'aria-selected': isCurrent })}
       onPress={onPress}
       style={inBar ? styles.barItem : [styles.sidebarItem, isCurrent && styles.currentSidebarItem]}

@@ -3,7 +3,7 @@ import type { FC } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import AppText from '@Components/basics/AppText';
+import AppText, { crampedText } from '@Components/basics/AppText';
 import Button from '@Components/basics/Button';
 import { LAYOUT } from '@Components/basics/layoutStyles';
 import ThemeSwitch from '@Components/layout/ThemeSwitch';
@@ -43,7 +43,7 @@ const Sidebar: FC<SidebarProps> = ({ state, isCovered }) => {
       <ScrollView contentContainerStyle={styles.sidebarContent}>
         <View style={[LAYOUT.row, styles.brand]}>
           <Emblem size={30} />
-          <AppText variant="title">{APP_NAME}</AppText>
+          <AppText {...crampedText(24)}>{APP_NAME}</AppText>
         </View>
         <Button
           icon="add"

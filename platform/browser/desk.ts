@@ -15,12 +15,14 @@ const whenNothingIsUnsaved = (act: () => void): void =>
 
 export const createDesk = (): Desk => {
   let workbox: Workbox | undefined;
+  let isUpdateWaiting = false;
 
   const register = async (onWaiting: () => void): Promise<void> => {
     const { Workbox } = await import('workbox-window');
     workbox = new Workbox('/service-worker.js');
     workbox.addEventListener('waiting', () => {
       workbox?.addEventListener('controlling', () => whenNothingIsUnsaved(() => location.reload()));
+      isUpdateWaiting = true;
       onWaiting();
     });
     await workbox.register();
@@ -38,7 +40,11 @@ export const createDesk = (): Desk => {
     // Offline, or in a private window without workers, the app simply goes on as it is.
     onUpdateReady: (listener) => {
       const timer = setTimeout(() => Promise.allSettled([register(listener)]), REGISTER_AFTER_MS);
-      const stopChecking = lifecycle.onForeground(() => Promise.allSettled([workbox?.update()]));
+      const stopChecking = lifecycle.onForeground(() => {
+        // Any other toast takes the offer's place, so it is made again.
+        if (isUpdateWaiting) listener();
+        void Promise.allSettled([workbox?.update()]);
+      });
       return () => {
         clearTimeout(timer);
         stopChecking();

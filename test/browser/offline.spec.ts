@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import { addTask } from '../support/testPlanner';
 import { download } from './support/files';
 import { button, checkbox, expect, field, link, openApp, test, text } from './support/fixtures';
+import { visit } from './support/tour';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -46,7 +47,9 @@ test('an update waits for an edit that is open in any window', async ({
   host.unref();
   const address = `http://127.0.0.1:${host.address().port}`;
 
-  await openApp(page, `${address}/edit/goal`);
+  // Calendar fetches the chunk that saving would: a request at that moment delays the takeover.
+  await openApp(page, `${address}/calendar`);
+  await visit(page, '/edit/goal');
   await field(page, 'Name').fill('Half typed');
   await untilInstalled(page);
   await page.evaluate(() => (window.isOldVersion = true));
@@ -55,6 +58,8 @@ test('an update waits for an edit that is open in any window', async ({
   const other = await context.newPage();
   await openApp(other, address);
   await other.evaluate(async () => (await navigator.serviceWorker.ready).update().then(() => null));
+  await button(other, 'Dismiss').click();
+  await other.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await button(other, 'Update').click();
   await expect(
     text(other, 'Dayrondo will update as soon as nothing is being edited'),

@@ -64,6 +64,7 @@ const StackScreen: FC<StackScreenProps> = ({
       <KeyboardAvoidingView
         behavior="padding"
         enabled={frame !== 'dialog'}
+        keyboardVerticalOffset={-bottom}
         style={[styles.stretch, { paddingTop: top }]}
       >
         <HeaderBar

@@ -1,5 +1,6 @@
 import type { FC } from 'react';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FIXED_COLORS, RADIUS, SIZE } from '@Constants/theme';
 import { themedStyles } from '@Hooks/themedStyles';
@@ -12,9 +13,13 @@ import Scrim from './Scrim';
 
 const DialogCard: FC<OverlayProps> = ({ title, onClose, children }) => {
   const styles = useDialogStyles();
+  const { top } = useSafeAreaInsets();
   return (
     <FadeIn style={LAYOUT.fill}>
-      <KeyboardAvoidingView behavior="padding" style={[LAYOUT.fill, LAYOUT.center]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[LAYOUT.fill, LAYOUT.center, { paddingTop: top }]}
+      >
         <Scrim onPress={onClose} />
         <ScrollView
           keyboardShouldPersistTaps="handled"

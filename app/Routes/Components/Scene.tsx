@@ -1,5 +1,6 @@
 import { type FC, type ReactNode, useLayoutEffect, useRef } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LAYOUT } from '@Components/basics/layoutStyles';
 import { useDialogStyles } from '@Components/overlays/DialogCard';
@@ -32,6 +33,7 @@ const Scene: FC<SceneProps> = ({ title, frame, isFirst, isShown, isCovered, chil
   const styles = useRouteStyles();
   const dialogStyles = useDialogStyles();
   const width = usePaneWidth();
+  const { top } = useSafeAreaInsets();
   const isDialog = frame === 'dialog';
   const scene = useRef<View>(null);
   // As a prop, each role would get its own HTML tag, and a resize would remount the screen.
@@ -45,7 +47,12 @@ const Scene: FC<SceneProps> = ({ title, frame, isFirst, isShown, isCovered, chil
       behavior="padding"
       enabled={isDialog}
       {...coveredProps(isCovered)}
-      style={[styles[frame], frame === 'pane' && { width }, !isShown && LAYOUT.hidden]}
+      style={[
+        styles[frame],
+        frame === 'pane' && { width },
+        isDialog && { paddingTop: top },
+        !isShown && LAYOUT.hidden,
+      ]}
     >
       {isDialog && <Scrim onPress={navigationRef.goBack} />}
       <View

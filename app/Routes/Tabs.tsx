@@ -5,7 +5,6 @@ import { CurvedBottomBarExpo } from 'react-native-curved-bottom-bar';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scale } from 'react-native-size-scaling';
 
-import { deferred } from '@Components/basics/deferred';
 import IconButton from '@Components/basics/IconButton';
 import { LAYOUT } from '@Components/basics/layoutStyles';
 import ErrorBoundary from '@Components/layout/ErrorBoundary';
@@ -17,13 +16,14 @@ import Today from '@Screens/Today/Today';
 
 import Destination from './Components/Destination';
 import { goToTab, goToToday, startNewTask } from './moves';
+import { deferredScreen } from './screens';
 import { useRouteStyles } from './styles';
 
 export const TAB_SCREENS = {
   Today,
-  Calendar: deferred(() => import('@Screens/Calendar/Calendar')),
-  Inbox: deferred(() => import('@Screens/Inbox/Inbox')),
-  Stats: deferred(() => import('@Screens/Stats/Stats')),
+  Calendar: deferredScreen(() => import('@Screens/Calendar/Calendar')),
+  Inbox: deferredScreen(() => import('@Screens/Inbox/Inbox')),
+  Stats: deferredScreen(() => import('@Screens/Stats/Stats')),
 };
 
 // Its published types predate React Navigation 7, and make every prop a required one.
@@ -41,11 +41,11 @@ const OnBar: FC<PropsWithChildren<{ width: number }>> = ({ width, children }) =>
   </View>
 );
 
-/** A tab that is not on show is still in the page, where the keyboard could reach it. */
+/** In a browser a tab that is not on show is still in the page, where the keyboard could reach it. */
 const TabScene: FC<PropsWithChildren<{ name: string }>> = ({ name, children }) => {
   const isShown = useNavigationState((state) => state.routes[state.index]?.name === name);
   return (
-    <View style={isShown ? LAYOUT.fill : LAYOUT.hidden}>
+    <View style={isShown || Platform.OS !== 'web' ? LAYOUT.fill : LAYOUT.hidden}>
       <ErrorBoundary onGoToToday={goToToday}>{children}</ErrorBoundary>
     </View>
   );

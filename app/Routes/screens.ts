@@ -1,4 +1,5 @@
 import { type Deferred, deferred } from '@Components/basics/deferred';
+import NotLoadedScreen from '@Components/layout/NotLoadedScreen';
 import { SCREEN_NAMES } from '@Constants/strings/common';
 import type { Frame } from '@Contexts/PaneContext';
 import type { ScreenProps, StackParams } from '@Types/navigation';
@@ -14,12 +15,22 @@ interface ScreenEntry<Props> {
   component: Deferred<Props>;
 }
 
+type Load<Props extends object> = Parameters<typeof deferred<Props>>[0];
+
+export const deferredScreen = <Props extends object>(load: Load<Props>): Deferred<Props> =>
+  deferred(load, undefined, NotLoadedScreen);
+
 const entry = <Props extends object>(
   frame: ScreenEntry<Props>['frame'],
   path: string,
   title: keyof typeof SCREEN_NAMES,
-  load: Parameters<typeof deferred<Props>>[0],
-): ScreenEntry<Props> => ({ frame, path, title: SCREEN_NAMES[title], component: deferred(load) });
+  load: Load<Props>,
+): ScreenEntry<Props> => ({
+  frame,
+  path,
+  title: SCREEN_NAMES[title],
+  component: deferredScreen(load),
+});
 
 /** Every screen that opens over the tabs. */
 export const SCREENS: { [Name in ScreenName]: ScreenEntry<ScreenProps<Name>> } = {

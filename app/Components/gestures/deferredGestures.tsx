@@ -2,6 +2,8 @@ import type { FC, PropsWithChildren } from 'react';
 import { Text } from 'react-native';
 
 import { deferred } from '../basics/deferred';
+import DialogCard from '../overlays/DialogCard';
+import type { OverlayProps } from '../overlays/Overlay';
 import type * as GestureParts from './gestureParts';
 import type { RollingDigitsProps } from './RollingDigits';
 
@@ -22,7 +24,7 @@ export const StillDigits: FC<RollingDigitsProps> = ({ digits, style }) => (
 );
 
 export const RollingDigits = deferred<RollingDigitsProps>(part('RollingDigits'), StillDigits);
-export const SheetCard = deferred(part('SheetCard'));
+export const SheetCard = deferred<OverlayProps>(part('SheetCard'), undefined, DialogCard);
 export const SortableList = deferred(part('SortableList'));
 export const SwipeArea = deferred(part('SwipeArea'), Unwrapped);
 export const SwipeRow = deferred(part('SwipeRow'), Unwrapped);

@@ -11,6 +11,10 @@ export const TROUBLE = {
     title: 'Something went wrong',
     line: 'This screen could not be shown. Everything you saved is safe.',
   },
+  notLoaded: {
+    title: 'Part of Dayrondo could not be loaded',
+    line: 'It will appear when the connection is back. If it doesn’t, reload the page.',
+  },
   notFound: {
     title: 'There is nothing here',
     line: 'It may have been deleted, or the address may be mistyped.',

@@ -3,6 +3,7 @@ import { type FC, useEffect } from 'react';
 import { ToastBanner } from '@Components/overlays/ToastHost';
 import { TaskMenu } from '@Components/tasks/TaskMenuHost';
 import { usePlanner } from '@Contexts/PlannerProvider';
+import { keepTrying } from '@Utils/keepTrying';
 import { breathe } from '@Utils/pacing';
 
 import { useReminderTaps } from '../hooks/useReminderTaps';
@@ -41,14 +42,17 @@ const AfterLaunch: FC = () => {
 
   useEffect(() => {
     let services: Promise<() => void> | undefined;
+    let stopTrying: (() => void) | undefined;
     const timer = setTimeout(() => {
-      services = import('@Services/startServices').then(({ startServices }) =>
-        startServices(planner),
+      stopTrying = keepTrying(
+        () => import('@Services/startServices'),
+        ({ startServices }) => (services = startServices(planner)),
       );
       void preloadLikelyNext();
     }, SETTLING_MS);
     return () => {
       clearTimeout(timer);
+      stopTrying?.();
       void services?.then((stop) => stop());
     };
   }, [planner]);

@@ -4,6 +4,7 @@ import {
   getStateFromPath,
   type LinkingOptions,
 } from '@react-navigation/native';
+import { Linking } from 'react-native';
 
 import type { StackParams } from '@Types/navigation';
 import { isDay, isMonth } from '@Utils/days';
@@ -34,6 +35,8 @@ const isSound = (state: State): boolean => {
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: ['dayrondo://'],
+  // The default gives up after 150 ms, which a slow Android start can take.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     initialRouteName: 'Tabs',
     screens: {

@@ -43,7 +43,7 @@ export const ADJUSTMENT_REASONS = {
   unreadableDone: 'Whether it is done could not be read; the value is kept in the memo',
   unreadableMinutes: 'Its timer minutes could not be read and are kept in the memo',
   extraCells: 'It has more cells than the header; the extra ones are in the memo',
-  routineMemo: 'A routine has no memo, so the text is on its first task',
+  routineMemo: 'A routine has no memo, so its notes and details are on its first task',
 } as const;
 
 /** What a memo calls the things that have no field of their own. */

@@ -35,11 +35,8 @@ export const fitToLimits = (reading: Reading): void => {
 
   const text = paragraphs(restOfTitle && `…${restOfTitle}`, reading.memo);
   const leftovers = reading.leftovers.splice(0).join('\n');
-  // A task with a memo outlives its routine, which a mere section or priority does not merit.
-  if (reading.schedule && !text && reading.adjustments.length === 0) return;
-  if (reading.schedule) reading.adjustments.push('routineMemo');
-
   reading.memo = paragraphs(text, leftovers);
+  if (reading.schedule && reading.memo) reading.adjustments.push('routineMemo');
   if (fitsLength(reading.memo, MAX_LENGTH.memo)) return;
   reading.memo = shortenedMemo(text, leftovers);
   reading.adjustments.push('longMemo');

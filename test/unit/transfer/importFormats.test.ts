@@ -74,6 +74,21 @@ test('Todoist projects become goals named after their files', async () => {
   ]);
 });
 
+test('a routine with no description keeps its details on its first task', async () => {
+  const planner = await openPlanner();
+  const file = pickedFile(
+    'Home.csv',
+    'TYPE,CONTENT,DATE,PRIORITY\nsection,Kitchen\ntask,Mop,every monday,1',
+  );
+  expect((await preview(planner, file)).adjusted).toMatchObject([
+    { title: 'Mop', reasons: [ADJUSTMENT_REASONS.routineMemo] },
+  ]);
+  await bringIn(planner, file);
+  expect(await storedTasks(planner)).toMatchObject({
+    Mop: { date: '2027-01-11', memo: 'Priority: High\nSection: Kitchen' },
+  });
+});
+
 describe("the app's own sheet", () => {
   test("counts timer minutes on the task's day", async () => {
     const planner = await openPlanner();

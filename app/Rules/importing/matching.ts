@@ -3,14 +3,15 @@ import type { Goal } from '@Types/entities';
 import type { Day } from '@Types/time';
 import { memoize, remembered } from '@Utils/memoize';
 
-const folded = (name: string): string => name.normalize().toLowerCase().replace(/\s+/g, ' ');
+export const foldedName = (name: string): string =>
+  name.normalize().toLowerCase().replace(/\s+/g, ' ');
 
 /** Of goals with the same name it gives the one spelled alike, and an active one if it can. */
 export const goalFinder = (goals: readonly Goal[]): ((name: string) => Goal | undefined) => {
   const bestLast = [...goals].sort((a, b) => Number(a.archived) - Number(b.archived)).reverse();
   const exactly = new Map(bestLast.map((goal) => [goal.name, goal]));
-  const loosely = new Map(bestLast.map((goal) => [folded(goal.name), goal]));
-  return (name) => exactly.get(name) ?? loosely.get(folded(name));
+  const loosely = new Map(bestLast.map((goal) => [foldedName(goal.name), goal]));
+  return (name) => exactly.get(name) ?? loosely.get(foldedName(name));
 };
 
 export interface Likeness {
@@ -30,9 +31,9 @@ export interface Tally {
 
 export const createTally = (): Tally => {
   const counts = new Map<string, Unmatched>();
-  const foldedGoal = memoize(folded);
+  const foldedGoal = memoize(foldedName);
   const keyOf = ({ goalName, title, place }: Likeness): string =>
-    `${place}\n${foldedGoal(goalName)}\n${folded(title)}`;
+    `${place}\n${foldedGoal(goalName)}\n${foldedName(title)}`;
   return {
     add: (likeness, done) => {
       remembered(counts, keyOf(likeness), () => ({ done: 0, open: 0 }))[done ? 'done' : 'open']++;

@@ -23,6 +23,8 @@ export interface Reading {
   goalName: string;
   title: string;
   date: Day | null;
+  /** For a date that depends on when it is read, such as "tomorrow": what it meant on another day. */
+  dateAsOf?(today: Day): Day | undefined;
   reminderTime: TimeOfDay | null;
   done: boolean;
   doneAt: Instant | null;

@@ -1,13 +1,17 @@
 import { PRIORITY_NAMES } from '@Constants/strings/importedRows';
+import type { Day } from '@Types/time';
 import { memoize } from '@Utils/memoize';
 
 import { ENGLISH, LANGUAGES } from './languages';
 import { keepInMemo, type Reading, type ReadingContext, startReading } from './reading';
 import { createSpokenDateReader, type SpokenDate } from './spokenDates';
 import { cellOf, type Table } from './table';
+import { readWrittenDate } from './writtenDates';
 import { plainForm, readCode } from './writtenValues';
 
 type Cell = (column: string) => string;
+
+type ReadDate = (phrase: string, language: string, today?: Day) => SpokenDate;
 
 const PRIORITIES = new Map([
   [1, PRIORITY_NAMES.high],
@@ -19,20 +23,36 @@ const PRIORITIES = new Map([
 const projectNameOf = (fileName: string): string =>
   fileName.normalize().replace(/(?: ?\[\w+\])?(?: ?\(\d\d?\))?(?:\.(?:csv|tsv|txt))*$/i, '');
 
-const place = (
-  task: Reading,
-  cell: Cell,
-  readerFor: (language: string) => (phrase: string) => SpokenDate,
-): void => {
-  const when = cell('date') ? readerFor(cell('datelang'))(cell('date')) : undefined;
-  if (when?.kind === 'day') [task.date, task.reminderTime] = [when.day, when.time];
+const createDateReader = (context: ReadingContext): ReadDate => {
+  const readersOn = memoize((today: Day) =>
+    memoize((code: string) =>
+      createSpokenDateReader(LANGUAGES.get(code) ?? ENGLISH, { ...context, today }),
+    ),
+  );
+  return (phrase, language, today = context.today) =>
+    readersOn(today)(language.slice(0, 2).toLowerCase())(phrase);
+};
+
+const place = (task: Reading, cell: Cell, readDate: ReadDate): void => {
+  const read = (column: string, today?: Day): SpokenDate =>
+    readDate(cell(column), cell(`${column}lang`), today);
+  const dayColumn = cell('date') ? 'date' : 'deadline';
+  if (!cell(dayColumn)) return;
+  const dateAsOf = (today?: Day): Day | undefined => {
+    const meant = read(dayColumn, today);
+    return meant.kind === 'day' ? meant.day : undefined;
+  };
+  task.date = dateAsOf() ?? null;
+  if (task.date && !readWrittenDate(cell(dayColumn), 'dayFirst')) task.dateAsOf = dateAsOf;
+
+  const when = cell('date') ? read('date') : undefined;
+  if (when?.kind === 'day') task.reminderTime = when.time;
   if (when?.kind === 'routine') [task.schedule, task.reminderTime] = [when.schedule, when.time];
   if (when?.kind === 'otherRepeat') keepInMemo(task, 'repeat', cell('date'), 'otherRepeat');
   if (when?.kind === 'unreadable') keepInMemo(task, 'date', cell('date'), 'unreadableDate');
 
   if (!cell('deadline')) return;
-  const deadline = readerFor(cell('deadlinelang'))(cell('deadline'));
-  if (!when && deadline.kind === 'day') task.date = deadline.day;
+  const deadline = read('deadline');
   keepInMemo(task, 'deadline', deadline.kind === 'day' ? deadline.day : cell('deadline'));
 };
 
@@ -48,9 +68,7 @@ export function* readTodoist(
   context: ReadingContext,
 ): Generator<Reading | undefined> {
   const goalName = projectNameOf(table.fileName);
-  const readerFor = memoize((code: string) =>
-    createSpokenDateReader(LANGUAGES.get(code.slice(0, 2).toLowerCase()) ?? ENGLISH, context),
-  );
+  const readDate = createDateReader(context);
   let section = '';
   let ancestors: string[] = [];
   // Held back until the comments below it have been read.
@@ -63,7 +81,7 @@ export function* readTodoist(
     if (type === 'task') {
       yield task;
       task = reading;
-      place(task, cell, readerFor);
+      place(task, cell, readDate);
       keepDetails(task, cell);
       ancestors = ancestors.slice(0, (readCode(cell('indent')) || 1) - 1);
       keepInMemo(task, 'section', section);

@@ -1,5 +1,5 @@
 import { goalOf } from '@Rules/goals';
-import { claim, createTally, type Tally, type Unmatched } from '@Rules/importing/matching';
+import { claim, createTally, type Likeness, type Tally } from '@Rules/importing/matching';
 import type { Reading } from '@Rules/importing/reading';
 import { SHELF } from '@Store/persistence/shelves';
 import type { Planner } from '@Store/planner';
@@ -9,6 +9,8 @@ import type { Month } from '@Types/time';
 import { monthOf } from '@Utils/days';
 import { forEachPaced } from '@Utils/forEachPaced';
 import { breathe, type ReportProgress } from '@Utils/pacing';
+
+import { findEarlierDays } from './earlierDays';
 
 /** Null among the months stands for the Inbox. */
 const tallyLiveRecords = async (
@@ -44,22 +46,27 @@ export const findKnownRows = async (
   readings: readonly Reading[],
   onProgress?: ReportProgress,
 ): Promise<Set<Reading>> => {
-  const months = new Set<Month | null>();
+  const earlierDays = await findEarlierDays(planner, readings);
+  const months = new Set<Month | null>(earlierDays.map(([, day]) => monthOf(day)));
   await forEachPaced(readings, ({ date }) => months.add(date && monthOf(date)));
   const tally = await tallyLiveRecords(planner, months, onProgress);
 
-  // Done rows pair with done tasks first, so that of two rows alike the right one is added.
   const known = new Set<Reading>();
-  const waiting: [Reading, Unmatched][] = [];
+  const match = (reading: Reading, place: Likeness['place'], ...states: boolean[]): void => {
+    if (known.has(reading)) return;
+    const alike = tally.find({ goalName: reading.goalName, title: reading.title, place });
+    if (alike && states.some((done) => claim(alike, done))) known.add(reading);
+  };
+  const placeOf = ({ schedule, date }: Reading): Likeness['place'] => (schedule ? 'routine' : date);
+
+  // First, since what "tomorrow" made yesterday could pass for the task of a row that says "today".
+  await forEachPaced(earlierDays, ([reading, day]) => match(reading, day, false, true));
+  // Done rows pair with done tasks first, so that of two rows alike the right one is added.
+  await forEachPaced(readings, (reading) => match(reading, placeOf(reading), reading.done));
   await forEachPaced(readings, (reading) => {
-    const { goalName, title, schedule, date, done } = reading;
-    const alike = tally.find({ goalName, title, place: schedule ? 'routine' : date });
-    if (alike && claim(alike, done)) known.add(reading);
-    else if (alike) waiting.push([reading, alike]);
+    match(reading, placeOf(reading), !reading.done);
+    // A repeat that has run out since it was imported no longer reads as a routine.
+    if (reading.adjustments.includes('otherRepeat')) match(reading, 'routine', false);
   });
-  await forEachPaced(
-    waiting,
-    ([reading, alike]) => claim(alike, !reading.done) && known.add(reading),
-  );
   return known;
 };

@@ -8,7 +8,10 @@ import { openPlanner } from '../../support/testPlanner';
 import { cellsOf, choose, fixture, fixtureText, HEADER, preview, sheet } from './helpers';
 
 const readingsOf = async (file) =>
-  (await preview(await openPlanner(), file)).readings.map(({ row, ...reading }) => reading);
+  (await preview(await openPlanner(), file)).readings.map(({ row, dateAsOf, ...reading }) => ({
+    ...reading,
+    earlierDate: dateAsOf?.('2026-06-01'),
+  }));
 
 const tableOf = (name) => cellsOf(fixtureText(name)).filter((cells) => cells.length > 1);
 

@@ -6,6 +6,7 @@ import { setGoalArchived } from '@Store/actions/goals';
 import { setTaskDone } from '@Store/actions/tasks';
 import { startTimer } from '@Store/actions/timer';
 
+import { pickedFile } from '../../support/testFiles';
 import {
   addGoal,
   addRoutine,
@@ -36,6 +37,40 @@ test('importing twice adds nothing, nor does a double tap', async () => {
   expect(await preview(await relaunch(planner), ...ALL_KINDS)).toMatchObject({
     counts: NOTHING,
     goals: [],
+  });
+});
+
+describe('a Todoist file with relative dates', () => {
+  const project = (...rows) =>
+    pickedFile(
+      'Study.csv',
+      ['TYPE,CONTENT,DATE,DATE_LANG,DEADLINE', ...rows.map((row) => `task,${row}`)].join('\n'),
+    );
+  const ROWS = [
+    'Read,today',
+    'Read,tomorrow',
+    'Write,in 5 days',
+    'Call,Montag,de',
+    'Pay,4 Jan',
+    'Send,,,friday',
+    'Stretch,every day until 2027-01-10',
+  ];
+
+  test.each(['2027-01-09', '2027-02-17', '2028-03-01'])('adds nothing again on %s', async (day) => {
+    const before = await openPlanner();
+    await bringIn(before, project(...ROWS));
+    await setTaskDone(before, (await storedTasks(before)).Write, true);
+    before.device.clock.set(`${day}T09:00`);
+    const planner = await relaunch(before);
+    expect((await preview(planner, project(...ROWS))).counts).toEqual(NOTHING);
+    expect((await preview(planner, project(...ROWS, ROWS[2]))).counts.tasks).toBe(1);
+  });
+
+  test('is not matched with a namesake on some other day', async () => {
+    const planner = await openPlanner();
+    await addTask(planner, 'Write', { date: '2027-01-02' });
+    expect((await bringIn(planner, project(ROWS[2]))).added.tasks).toBe(1);
+    expect(goalNames(planner)).toEqual(['Study']);
   });
 });
 

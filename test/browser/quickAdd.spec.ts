@@ -12,6 +12,9 @@ import {
   text,
 } from './support/fixtures';
 
+const asksBeforeClosing = (page) =>
+  page.evaluate(() => !dispatchEvent(new Event('beforeunload', { cancelable: true })));
+
 for (const [width, viewport, other] of [
   ['phone', PHONE, DESKTOP],
   ['desktop', DESKTOP, PHONE],
@@ -29,12 +32,15 @@ for (const [width, viewport, other] of [
     await button(page, 'Add to Home').click();
     await expect(line).toBeFocused();
 
-    await page.keyboard.type('Call May\n\nCook 7pm\nSweep\nHalf');
+    await page.keyboard.type('Call May\n\nCook 7pm\nSweep\n');
+    expect(await asksBeforeClosing(page)).toBe(true);
+    await page.keyboard.type('Half');
     letParserIn();
     await expect(ring(page, 'Home, 0 of 3 done')).toBeVisible();
     await expect(checkbox(page, 'Call May')).toBeVisible();
     await expect(button(page, /^Cook Reminder at 19:00/)).toBeVisible();
     await expect(line).toBeFocused();
+    expect(await asksBeforeClosing(page)).toBe(true);
 
     for (const size of [other, { ...viewport, height: 480 }]) {
       await page.setViewportSize(size);
@@ -78,6 +84,7 @@ for (const [width, viewport, other] of [
     await line.fill('Laundry tomorrow');
     await page.keyboard.press('Enter');
     await expect(text(page, 'Added to Sat 9 Jan')).toBeVisible();
+    expect(await asksBeforeClosing(page)).toBe(false);
     await page.keyboard.press('Escape');
     await expect(button(page, 'Add to Home')).toBeFocused();
     await expect(ring(page, 'Home, 0 of 5 done')).toBeVisible();

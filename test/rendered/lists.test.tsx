@@ -37,6 +37,8 @@ it('adds tasks in place, keeps what a full storage refuses, and finds them', asy
   await press('Not saved: Two');
   await press('Add task');
   expect(await titlesOn(planner)).toEqual(['One', 'Two']);
+  enter('');
+  expect(screen.queryByLabelText(LINE)).toBeNull();
 
   await press('Search');
   await fill('Search titles and memos', 'resume');

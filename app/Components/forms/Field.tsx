@@ -5,7 +5,7 @@ import { useTheme } from '@Contexts/ThemeProvider';
 
 import AppText from '../basics/AppText';
 import { LAYOUT } from '../basics/layoutStyles';
-import { useKeptInView } from '../tasks/quickAdd/useKeptInView';
+import { useKeptInView } from '../layout/useKeptInView';
 
 export interface FieldProps {
   label: string;

@@ -1,5 +1,5 @@
 import { type FC, useRef, useState } from 'react';
-import { type TextInput, View } from 'react-native';
+import { Platform, type TextInput, View } from 'react-native';
 
 import { QUICK_ADD } from '@Constants/strings/quickAdd';
 import { RADIUS, SIZE } from '@Constants/theme';
@@ -18,7 +18,7 @@ import Chip from '../../basics/Chip';
 import Icon from '../../basics/Icon';
 import IconButton from '../../basics/IconButton';
 import BareInput from '../../forms/BareInput';
-import { useKeptInView } from './useKeptInView';
+import { useKeptInView } from '../../layout/useKeptInView';
 import { useQuickAdd } from './useQuickAdd';
 
 interface QuickAddLineProps {
@@ -42,6 +42,10 @@ const QuickAddLine: FC<QuickAddLineProps> = ({ goal, day, onClose }) => {
     action();
     input.current?.focus();
   };
+  // An iPhone's keyboard has no other key that puts it away.
+  const submitOrClose = (): void => {
+    if (!line.submit() && Platform.OS !== 'web') onClose();
+  };
   const time = dated?.reminderAt && timeName(timePart(dated.reminderAt));
   const when = dated && [familiarDayName(dated.date, today), time].filter(Boolean).join(', ');
 
@@ -59,7 +63,7 @@ const QuickAddLine: FC<QuickAddLineProps> = ({ goal, day, onClose }) => {
           // Browsers ignore `submitBehavior`.
           blurOnSubmit={false}
           onChangeText={line.type}
-          onSubmitEditing={line.submit}
+          onSubmitEditing={submitOrClose}
           onEscape={onClose}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

@@ -5,6 +5,7 @@ import { MAX_LENGTH } from '@Constants/limits';
 import { FORMS } from '@Constants/strings/common';
 import { TASKS } from '@Constants/strings/tasks';
 import { usePlanner } from '@Contexts/PlannerProvider';
+import { useHoldOpen } from '@Hooks/useHoldOpen';
 import { useReminderPermission } from '@Hooks/useReminderPermission';
 import { type DatedLine, type DateParser, readDatedLine } from '@Rules/quickAdd';
 import { attempt, showToast } from '@Services/feedback';
@@ -31,7 +32,8 @@ interface QuickAdd extends Draft {
   dated: DatedLine | null;
   type(text: string): void;
   dismissDate(): void;
-  submit(): void;
+  /** False when the line was empty. */
+  submit(): boolean;
   /** Puts an unsaved line back in the field, in exchange for what is there. */
   takeUp(entry: Entry): void;
 }
@@ -56,6 +58,7 @@ export const useQuickAdd = (goalId: string, day: Day): QuickAdd => {
   const draft = useDrafts((drafts) => drafts[goalId] ?? BLANK);
   const [loadedParser, setLoadedParser] = useState<DateParser>();
   useEffect(() => void loadParser().then(setLoadedParser), []);
+  useHoldOpen(draft.text.trim() !== '' || draft.unsaved.length > 0);
 
   const latest = (): Draft => useDrafts.getState()[goalId] ?? BLANK;
   const change = (changes: Partial<Draft>): void =>
@@ -94,7 +97,11 @@ export const useQuickAdd = (goalId: string, day: Day): QuickAdd => {
       const { text, dismissed } = latest();
       // Emptied before the save, so that a second Enter finds nothing and the next keys are kept.
       change({ text: '', dismissed: undefined, error: undefined });
-      if (text.trim()) void inTurn(() => save({ text, dismissed }));
+      if (!text.trim()) return false;
+      // The save may wait for the parser, and for longer than the line stays open.
+      const letGo = planner.device.desk?.holdOpen();
+      void inTurn(() => save({ text, dismissed })).finally(letGo);
+      return true;
     },
     takeUp: (entry) => {
       const { text, dismissed, unsaved } = latest();

@@ -4,7 +4,7 @@ import type { View } from 'react-native';
 import { SIZE } from '@Constants/theme';
 import { useScroller } from '@Contexts/ScrollerContext';
 
-import { spanOf } from '../../layout/spanOf';
+import { spanOf } from './spanOf';
 
 /** Scrolls a view clear of the keyboard and the tab bar, also as rows arrive above it. */
 export const useKeptInView = (isWanted: boolean): RefObject<View | null> => {

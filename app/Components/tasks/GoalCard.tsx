@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     minHeight: SIZE.target,
     paddingLeft: 10,
   },
-  count: { flexGrow: 1 },
+  count: { flexGrow: 1, flexShrink: 0 },
 });
 
 export default GoalCard;

@@ -12,5 +12,6 @@ export const YEAR = {
   noCurrentRun: 'Close a ring to start one',
   noBestRun: 'No ring closed yet',
   noTasks: 'No tasks this year',
+  noneDue: 'No task is due yet',
   rule: 'A streak is a run of closed rings. A day with no task doesn’t break it, nor does today while it is open.',
 } as const;

@@ -9,8 +9,11 @@ import { CALENDAR } from '@Constants/strings/calendar';
 import { COMMON, DATES } from '@Constants/strings/common';
 import { YEAR } from '@Constants/strings/year';
 import { SIZE } from '@Constants/theme';
-import { isClosed, sumOfRings, type Tally } from '@Rules/rings';
+import { useToday } from '@Hooks/useToday';
+import { isClosed, sumOfRings } from '@Rules/rings';
+import type { DayTally } from '@Rules/stats';
 import type { Goal } from '@Types/entities';
+import type { Day } from '@Types/time';
 import { monthsFromTo } from '@Utils/days';
 import { chunksOf } from '@Utils/pacing';
 
@@ -21,8 +24,10 @@ import RunCards from './RunCards';
 
 const FOUR_COLUMNS_FROM = 520;
 
-const totalsName = (rings: readonly Tally[]): string => {
-  if (rings.length === 0) return YEAR.noTasks;
+/** Days to come are left out: a routine always has a month of open rings ahead. */
+const totalsName = (ofYear: readonly DayTally[], today: Day): string => {
+  const rings = ofYear.filter(({ day }) => day <= today);
+  if (rings.length === 0) return ofYear.length === 0 ? YEAR.noTasks : YEAR.noneDue;
   const { done, total } = sumOfRings(rings);
   const closed = CALENDAR.ringsClosed(rings.filter(isClosed).length, rings.length);
   return `${closed} · ${COMMON.progress(done, total)}`;
@@ -35,6 +40,7 @@ interface YearOfGoalProps {
 }
 
 const YearOfGoal: FC<YearOfGoalProps> = ({ goal, year, onStep }) => {
+  const today = useToday();
   const months = useMemo(() => monthsFromTo(`${year}-01`, `${year}-12`), [year]);
   const { rings, runs } = useGoalHistory(goal.id, months);
   const width = Math.min(useTabWidth({ hasAside: false }), SIZE.column - 2 * SIZE.wideGutter);
@@ -54,7 +60,12 @@ const YearOfGoal: FC<YearOfGoalProps> = ({ goal, year, onStep }) => {
       />
       <Card tint={goal.color} style={styles.year}>
         <AppText variant="label" style={styles.monthName}>
-          {isRead ? totalsName(months.flatMap((month) => rings[month] ?? [])) : YEAR.unknown}
+          {isRead
+            ? totalsName(
+                months.flatMap((month) => rings[month] ?? []),
+                today,
+              )
+            : YEAR.unknown}
         </AppText>
         {chunksOf(months, columns).map((row, index) => (
           <View key={index} style={styles.months}>

@@ -13,11 +13,14 @@ import {
   text,
 } from './support/fixtures';
 
+const OFTEN = { intervals: [20] };
+const LONG_PRESS_MS = 500;
+
 const titles = (page) =>
   page.getByRole('checkbox').evaluateAll((boxes) => boxes.map((box) => box.ariaLabel));
 
 const expectOrder = (page, order) =>
-  expect.poll(async () => (await titles(page)).join('')).toMatch(order);
+  expect.poll(async () => (await titles(page)).join(''), OFTEN).toMatch(order);
 
 /** Dragging arrives in the same chunk as the row's menu button. */
 const untilArrangeable = async (page, title) => {
@@ -98,7 +101,12 @@ test.describe('by touch', () => {
     const slide = async (title, distance, { isHeld }) => {
       const y = (await topOf(title)) + 22;
       await touch('touchStart', y);
-      if (isHeld) await expect(page.getByTestId('lifted-row')).toBeVisible();
+      if (isHeld) {
+        // The long press is timed from the end of a shorter timer, and a jump fires each only once.
+        await page.clock.fastForward(LONG_PRESS_MS);
+        await page.clock.fastForward(LONG_PRESS_MS);
+        await expect(page.getByTestId('lifted-row')).toBeVisible();
+      }
       for (const step of distance ? [1, 2, 3, 4] : [])
         await touch('touchMove', y + (distance * step) / 4);
     };
@@ -115,12 +123,12 @@ test.describe('by touch', () => {
     await expectOrder(page, /^ACBD/);
 
     await slide('F', -100, { isHeld: false });
-    await expect.poll(() => topOf('A')).toBeLessThan(firstPlace - 50);
+    await expect.poll(() => topOf('A'), OFTEN).toBeLessThan(firstPlace - 50);
     await touch('touchCancel');
     await expectOrder(page, /^ACBDEFG/);
 
     await slide('D', 760 - (await topOf('D')), { isHeld: true });
-    await expect.poll(() => topOf('T')).toBeLessThan(730);
+    await expect.poll(() => topOf('T'), OFTEN).toBeLessThan(730);
     await touch('touchEnd');
     await expectOrder(page, /STD$/);
   });

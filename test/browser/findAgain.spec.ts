@@ -40,15 +40,34 @@ const deleteOneOfEach = async (planner) => {
 };
 
 for (const [width, viewport] of Object.entries({ phone: PHONE, desktop: DESKTOP })) {
-  test.describe(`at ${width} width`, () => {
-    test.use({ viewport });
+  test(`search and Recently deleted at ${width} width`, async ({ page: bin, context }) => {
+    await bin.setViewportSize(viewport);
+    await openApp(bin, '/settings/deleted', async (planner) => {
+      await deleteOneOfEach(planner);
+      await addTask(planner, 'Meet Zoë', { date: '2019-05-04', memo: 'At the Café Flore' });
+      await addTask(planner, 'CAFE list', { date: null });
+      await addRoutine(planner, '수학 숙제'.normalize('NFD'));
+    });
+    const page = await context.newPage();
+    await page.setViewportSize(viewport);
+    await openApp(page);
 
-    test('search finds titles and memos in all history', async ({ page }) => {
-      await openApp(page, '/', async (planner) => {
-        await addTask(planner, 'Meet Zoë', { date: '2019-05-04', memo: 'At the Café Flore' });
-        await addTask(planner, 'CAFE list', { date: null });
-        await addRoutine(planner, '수학 숙제'.normalize('NFD'));
-      });
+    await test.step('Recently deleted restores every kind of record', async () => {
+      await expect(text(bin, 'Goal · 1 task')).toBeVisible();
+      await expect(text(bin, '20 days left')).toBeVisible();
+
+      await button(page, 'Essay').click({ button: 'right' });
+      await button(page, 'Delete').click();
+      for (const name of ['Essay', 'Home', 'Stretch', 'Exam', '2 min on the timer']) {
+        await button(bin, `Restore ${name}`).press('Enter');
+        await expect(button(bin, `Restore ${name}`)).toHaveCount(0);
+      }
+      await expect(text(bin, 'Nothing deleted')).toBeVisible();
+      for (const title of ['Essay', 'Sweep', 'Stretch'])
+        await expect(checkbox(page, title)).toBeVisible();
+    });
+
+    await test.step('search finds titles and memos in all history', async () => {
       await (width === 'phone' ? button : link)(page, 'Search').click();
       const box = page.getByRole('searchbox');
       await expect(box).toBeFocused();
@@ -71,24 +90,6 @@ for (const [width, viewport] of Object.entries({ phone: PHONE, desktop: DESKTOP 
       await expect(text(page, 'No tasks found')).toBeVisible();
       await box.press('Escape');
       await expect(text(page, 'Find any task')).toBeVisible();
-    });
-
-    test('Recently deleted restores every kind of record', async ({ page, context }) => {
-      await openApp(page, '/settings/deleted', deleteOneOfEach);
-      await expect(text(page, 'Goal · 1 task')).toBeVisible();
-      await expect(text(page, '20 days left')).toBeVisible();
-
-      const today = await context.newPage();
-      await openApp(today);
-      await button(today, 'Essay').click({ button: 'right' });
-      await button(today, 'Delete').click();
-      for (const name of ['Essay', 'Home', 'Stretch', 'Exam', '2 min on the timer']) {
-        await button(page, `Restore ${name}`).press('Enter');
-        await expect(button(page, `Restore ${name}`)).toHaveCount(0);
-      }
-      await expect(text(page, 'Nothing deleted')).toBeVisible();
-      for (const title of ['Essay', 'Sweep', 'Stretch'])
-        await expect(checkbox(today, title)).toBeVisible();
     });
   });
 }

@@ -1,8 +1,9 @@
 import { type FC, useRef, useState } from 'react';
 
+import { TASKS } from '@Constants/strings/tasks';
 import { usePlanner } from '@Contexts/PlannerProvider';
 import { isClosed } from '@Rules/rings';
-import { attempt } from '@Services/feedback';
+import { attemptWithQuietUndo } from '@Services/feedback';
 import { setTaskDone } from '@Store/actions/tasks';
 import type { Task } from '@Types/entities';
 
@@ -22,7 +23,9 @@ const TaskCheckBox: FC<TaskCheckBoxProps> = ({ task }) => {
   const toggle = async (): Promise<void> => {
     const tap = ++lastTap.current;
     setBeingSaved(!checked);
-    const isSaved = await attempt(() => setTaskDone(planner, task, !checked));
+    const isSaved = await attemptWithQuietUndo(TASKS.ticked(task.title, !checked), () =>
+      setTaskDone(planner, task, !checked),
+    );
     if (tap === lastTap.current) setBeingSaved(null);
 
     const rings = task.date && planner.views.ringsOn(task.date, 'active');

@@ -63,11 +63,14 @@ for (const [width, viewport] of Object.entries({ phone: PHONE, desktop: DESKTOP 
         await expect(button(bin, `Restore ${name}`)).toHaveCount(0);
       }
       await expect(text(bin, 'Nothing deleted')).toBeVisible();
+      await bin.close();
       for (const title of ['Essay', 'Sweep', 'Stretch'])
         await expect(checkbox(page, title)).toBeVisible();
     });
 
     await test.step('search finds titles and memos in all history', async () => {
+      // The toast covers a phone's header until it leaves.
+      await page.clock.fastForward('00:10');
       await (width === 'phone' ? button : link)(page, 'Search').click();
       const box = page.getByRole('searchbox');
       await expect(box).toBeFocused();

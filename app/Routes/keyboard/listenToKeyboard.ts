@@ -32,7 +32,7 @@ export const listenToKeyboard = (planner: Planner, showList: () => void): Unsubs
   // Text fields keep their keys from bubbling, so these two are caught on the way down.
   const catchTabAndEscape = (event: KeyboardEvent): void => {
     if (isOverlayOpen() || event.isComposing) return;
-    if (event.key === 'Escape') escape = event;
+    if (event.key === 'Escape' && !event.repeat) escape = event;
     if (event.key === 'Tab' && wrapFocus(event.shiftKey)) event.preventDefault();
   };
 

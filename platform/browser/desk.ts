@@ -10,6 +10,12 @@ const UNSAVED_WORK = 'dayrondo-unsaved-work';
 /** The worker fetches the whole app, which must not compete with the launch. */
 const REGISTER_AFTER_MS = 1500;
 
+/**
+ * Closing an editor sets off requests, and one that reaches the old worker as it is being stopped
+ * leaves the new one waiting.
+ */
+const SETTLING_MS = 1000;
+
 const whenNothingIsUnsaved = (act: () => void): void =>
   void navigator.locks.request(UNSAVED_WORK, act);
 
@@ -50,6 +56,7 @@ export const createDesk = (): Desk => {
         stopChecking();
       };
     },
-    takeUpdate: () => whenNothingIsUnsaved(() => workbox?.messageSkipWaiting()),
+    takeUpdate: () =>
+      whenNothingIsUnsaved(() => setTimeout(() => workbox?.messageSkipWaiting(), SETTLING_MS)),
   };
 };

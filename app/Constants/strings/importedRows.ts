@@ -1,11 +1,5 @@
 import { MAX_IMPORT_MEGABYTES, MAX_LENGTH } from '../limits';
 
-export const IMPORT_KIND_NAMES = {
-  tickTick: 'TickTick backup',
-  todoist: 'Todoist project',
-  sheet: 'Dayrondo spreadsheet',
-} as const;
-
 /** The goal of rows that name none. */
 export const UNNAMED_LIST = 'Imported';
 

@@ -7,7 +7,8 @@ import Paragraphs from '@Components/basics/Paragraphs';
 import ProgressBar from '@Components/basics/ProgressBar';
 import StackScreen from '@Components/layout/StackScreen';
 import { COMMON, SCREEN_NAMES } from '@Constants/strings/common';
-import { CHOOSE_FILE, IMPORT } from '@Constants/strings/transfer';
+import { IMPORT } from '@Constants/strings/importTasks';
+import { CHOOSE_FILE } from '@Constants/strings/transfer';
 
 import DateQuestion from './Components/DateQuestion';
 import PreviewList from './Components/PreviewList';

@@ -2,7 +2,7 @@ import type { FC } from 'react';
 
 import AppText from '@Components/basics/AppText';
 import ListRow from '@Components/basics/ListRow';
-import { IMPORT } from '@Constants/strings/transfer';
+import { IMPORT } from '@Constants/strings/importTasks';
 import type { DayOrderQuestion } from '@Rules/importing/dayOrder';
 import type { DayOrder } from '@Rules/importing/writtenDates';
 import { spellDay } from '@Utils/days';

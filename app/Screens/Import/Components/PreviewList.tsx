@@ -6,7 +6,7 @@ import Card from '@Components/basics/Card';
 import Fact from '@Components/basics/Fact';
 import { LAYOUT } from '@Components/basics/layoutStyles';
 import { useColumn } from '@Components/layout/useColumn';
-import { IMPORT } from '@Constants/strings/transfer';
+import { IMPORT } from '@Constants/strings/importTasks';
 import type { ImportPreview, RowNotice } from '@Services/importTasks';
 
 interface PreviewListProps {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { NoticeProps } from '@Components/basics/Notice';
-import { IMPORT } from '@Constants/strings/transfer';
+import { IMPORT } from '@Constants/strings/importTasks';
 import { usePlanner } from '@Contexts/PlannerProvider';
 import { type Progress, useLongWork } from '@Hooks/useLongWork';
 import type { DayOrderQuestion } from '@Rules/importing/dayOrder';

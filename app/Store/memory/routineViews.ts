@@ -8,10 +8,10 @@ import {
 } from '@Rules/routines';
 import type { Routine, Task } from '@Types/entities';
 import type { Day } from '@Types/time';
-import { addDays, daysFromTo } from '@Utils/days';
+import { daysOfMonth, monthOf, monthsFromTo } from '@Utils/days';
 import { remembered } from '@Utils/memoize';
 
-import { hasDay } from '../persistence/rows';
+import { hasDay, hasEveryDay } from '../persistence/rows';
 import type { PlannerState } from '../state';
 import { createDerived } from './derived';
 import type { Memory } from './memory';
@@ -53,6 +53,13 @@ export const createRoutineViews = (memory: Memory, getState: () => PlannerState)
   const isUntaken = (routine: Routine, day: Day): boolean =>
     !hasDay(memory.storedDays().get(routine.id), day) && fallsOn(routine, day);
 
+  // A routine that is kept up has a stored task on every day, so its years are skipped by the month.
+  const untakenBefore = (routine: Routine, today: Day): Day[] =>
+    monthsFromTo(monthOf(firstDayOfRoutine(routine)), monthOf(today))
+      .filter((month) => !hasEveryDay(memory.storedDays().get(routine.id), month))
+      .flatMap((month) => daysOfMonth(month))
+      .filter((day) => day < today && isUntaken(routine, day));
+
   return {
     generating,
     fromOf: (routineId) => memory.routineFrom().get(routineId),
@@ -72,9 +79,7 @@ export const createRoutineViews = (memory: Memory, getState: () => PlannerState)
             .map((routine) => makerFor(routine)(day)),
     generatedBeforeToday: (routine) =>
       derivePast(routine.id, [generating(), memory.storedDays().get(routine.id)], () =>
-        daysFromTo(firstDayOfRoutine(routine), addDays(getState().today, -1))
-          .filter((day) => isUntaken(routine, day))
-          .map(makerFor(routine)),
+        untakenBefore(routine, getState().today).map(makerFor(routine)),
       ),
   };
 };

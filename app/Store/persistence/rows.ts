@@ -5,8 +5,8 @@ import { keyOf } from '@Sync/record';
 import { isValidRecord } from '@Sync/recordSchema';
 import type { LocalRecord } from '@Types/records';
 import type { StorageWrite, StoredText } from '@Types/storage';
-import type { Day } from '@Types/time';
-import { dayOfMonth, monthOf } from '@Utils/days';
+import type { Day, Month } from '@Types/time';
+import { dayOfMonth, daysOfMonth, monthOf } from '@Utils/days';
 import { parseJson } from '@Utils/json';
 
 import { SHELF, shelvesOf } from './shelves';
@@ -76,6 +76,9 @@ const bitOf = (day: Day): number => 1 << (dayOfMonth(day) - 1);
 
 export const hasDay = (days: StoredDays | undefined, day: Day): boolean =>
   ((days?.[monthOf(day)] ?? 0) & bitOf(day)) !== 0;
+
+export const hasEveryDay = (days: StoredDays | undefined, month: Month): boolean =>
+  days?.[month] === 2 ** daysOfMonth(month).length - 1;
 
 export const addDay = (days: StoredDays, day: Day): void => {
   days[monthOf(day)] = (days[monthOf(day)] ?? 0) | bitOf(day);

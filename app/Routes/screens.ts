@@ -68,9 +68,13 @@ export const SCREENS: { [Name in ScreenName]: ScreenEntry<ScreenProps<Name>> } =
   Search: entry('page', 'search', 'search', () => import('@Screens/Search/Search')),
   Settings: entry('page', 'settings', 'settings', () => import('@Screens/Settings/Settings')),
   Sync: entry('pane', 'settings/sync', 'sync', () => import('@Screens/Sync/Sync')),
-  Export: entry('pane', 'settings/export', 'export', () => import('@Screens/Export/Export')),
+  Export: entry('pane', 'settings/export', 'export', () =>
+    import('./spreadsheetScreens').then((screens) => ({ default: screens.Export })),
+  ),
   Restore: entry('pane', 'settings/restore', 'restore', () => import('@Screens/Restore/Restore')),
-  Import: entry('pane', 'settings/import', 'import', () => import('@Screens/Import/Import')),
+  Import: entry('pane', 'settings/import', 'import', () =>
+    import('./spreadsheetScreens').then((screens) => ({ default: screens.Import })),
+  ),
   RecentlyDeleted: entry(
     'pane',
     'settings/deleted',

@@ -48,7 +48,7 @@ export const openApp = async (page, path = '/', prepare) => {
     await plantRows(page, rowsOf(planner));
   }
   await page.goto(path);
-  await expect(page.locator('#splash')).toHaveCount(0, { timeout: 30_000 });
+  await page.waitForFunction(() => !document.getElementById('splash'), null, { timeout: 30_000 });
   return prepared;
 };
 

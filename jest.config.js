@@ -41,6 +41,8 @@ const renderedOn = (platform) => ({
 });
 
 module.exports = {
+  // The default would leave one of two cores idle.
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [
     {

@@ -11,6 +11,10 @@
     <link rel="icon" href="/icons/favicon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icons/maskable-512.png" />
     <link rel="manifest" href="/manifest.webmanifest" />
+    <script>
+      // Wakes the browser's storage while the app's code is still loading.
+      indexedDB.databases();
+    </script>
     <style>
       html {
         background: #303334;

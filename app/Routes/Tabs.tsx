@@ -1,5 +1,11 @@
 import { useNavigationState } from '@react-navigation/native';
-import type { ComponentProps, FC, PropsWithChildren, ReactElement } from 'react';
+import {
+  type ComponentProps,
+  type FC,
+  memo,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { Platform, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { CurvedBottomBarExpo } from 'react-native-curved-bottom-bar';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,7 +26,7 @@ import { deferredScreen } from './screens';
 import { useRouteStyles } from './styles';
 
 export const TAB_SCREENS = {
-  Today,
+  Today: memo(Today),
   Calendar: deferredScreen(() => import('@Screens/Calendar/Calendar')),
   Inbox: deferredScreen(() => import('@Screens/Inbox/Inbox')),
   Stats: deferredScreen(() => import('@Screens/Stats/Stats')),

@@ -13,7 +13,8 @@ export const keepTrying = <Result>(
   const tryOnce = (): void =>
     void load().then(
       (result) => isWanted && onLoaded(result),
-      () => {
+      (error: unknown) => {
+        console.warn(error);
         if (!isWanted) return;
         timer = setTimeout(tryOnce, RETRY_MS);
         onFailure?.();

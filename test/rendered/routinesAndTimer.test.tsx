@@ -1,4 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
+import androidTimeDialog from '@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -10,25 +11,9 @@ import { fill, press, renderApp, settle } from './support/renderApp';
 
 jest.useFakeTimers();
 
-// The native halves of Android's dialogs.
-const mockOpenTimeDialog = jest.fn();
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
-jest.mock(
-  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
-  () => ({}),
-);
-jest.mock(
-  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
-  () => ({}),
-);
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({
-  open: (options) => mockOpenTimeDialog(options),
-  dismiss: async () => true,
-}));
-
 const pickTime = async (name, hour, minute) => {
   const date = new Date(2020, 0, 15, hour, minute);
-  mockOpenTimeDialog.mockResolvedValue({
+  androidTimeDialog.open.mockResolvedValue({
     action: 'timeSetAction',
     hour,
     minute,

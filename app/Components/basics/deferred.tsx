@@ -1,5 +1,5 @@
 import type { ComponentType, FC } from 'react';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 
 import { TROUBLE } from '@Constants/strings/trouble';
 import { showToast } from '@Services/feedback';
@@ -41,5 +41,5 @@ export const deferred = <Props extends object>(
     const Shown = Loaded ?? (hasFailed ? Instead : Meanwhile);
     return Shown && <Shown {...props} />;
   };
-  return Object.assign(DeferredComponent, { preload });
+  return Object.assign(memo(DeferredComponent), { preload });
 };

@@ -3,8 +3,10 @@ import type { FC } from 'react';
 
 import { TASKS } from '@Constants/strings/tasks';
 import { useActiveGoals } from '@Hooks/useGoals';
+import { useGradualCount } from '@Hooks/useGradualCount';
 import { useView } from '@Hooks/useView';
 import { inGoalOrder } from '@Rules/goals';
+import { sumOfRings, type Tally } from '@Rules/rings';
 import type { RingScope } from '@Store/memory/taskViews';
 import type { Goal } from '@Types/entities';
 import type { Day } from '@Types/time';
@@ -15,18 +17,25 @@ import GoalCard from './GoalCard';
 import { useOpenLine } from './quickAdd/openLine';
 import OtherGoals from './quickAdd/OtherGoals';
 
+const ROWS_ON_A_SCREEN = 12;
+
 interface DayTasksProps {
   day: Day;
   scope: RingScope;
   /** Shows this goal's tasks only. */
   goalId?: string;
+  /** How many rows, cards' headers included, the first frame has. */
+  firstRows?: number;
 }
 
-const DayTasks: FC<DayTasksProps> = ({ day, scope, goalId }) => {
+const rowsOf = (cards: readonly Tally[]): number => cards.length + sumOfRings(cards).total;
+
+const DayTasks: FC<DayTasksProps> = ({ day, scope, goalId, firstRows = ROWS_ON_A_SCREEN }) => {
   const navigation = useNavigation();
   const goals = useActiveGoals();
   const [addingTo, addTo] = useOpenLine(day);
   const allRings = useView((views) => views.ringsOn(day, scope));
+  const rows = useGradualCount(day, firstRows, allRings && rowsOf(allRings));
   if (!allRings) return <Loading />;
 
   const isListed = (goal: Goal): boolean => !goalId || goal.id === goalId;
@@ -55,16 +64,22 @@ const DayTasks: FC<DayTasksProps> = ({ day, scope, goalId }) => {
   }
   return (
     <>
-      {cards.map((ring) => (
-        <GoalCard
-          key={day + ring.goal.id}
-          day={day}
-          ring={ring}
-          isAdding={ring.goal.id === addingTo}
-          onAddTo={addTo}
-        />
-      ))}
-      <OtherGoals goals={others} onChoose={addTo} />
+      {cards.map((ring, index) => {
+        const room = rows - rowsOf(cards.slice(0, index)) - 1;
+        return (
+          room >= 0 && (
+            <GoalCard
+              key={day + ring.goal.id}
+              day={day}
+              ring={ring}
+              rows={Math.min(room, ring.total)}
+              isAdding={ring.goal.id === addingTo}
+              onAddTo={addTo}
+            />
+          )
+        );
+      })}
+      {rows >= rowsOf(cards) && <OtherGoals goals={others} onChoose={addTo} />}
     </>
   );
 };

@@ -21,12 +21,14 @@ import { QuickAddLine } from './deferredListParts';
 interface GoalCardProps {
   day: Day;
   ring: GoalTasks;
+  /** How many of its tasks to draw so far. */
+  rows: number;
   isAdding: boolean;
   /** Opens a goal's quick add line, or closes it when given none. */
   onAddTo(goalId?: string): void;
 }
 
-const GoalCard = memo(function GoalCard({ day, ring, isAdding, onAddTo }: GoalCardProps) {
+const GoalCard = memo(function GoalCard({ day, ring, rows, isAdding, onAddTo }: GoalCardProps) {
   const plus = useRef<View>(null);
   const { goal, tasks, done, total } = ring;
   const { text } = useTheme().goals[goal.color];
@@ -56,7 +58,7 @@ const GoalCard = memo(function GoalCard({ day, ring, isAdding, onAddTo }: GoalCa
         )}
       </View>
       <ToneProvider color={goal.color}>
-        <MovableRows tasks={tasks} />
+        <MovableRows tasks={tasks.slice(0, rows)} />
         {canAdd && isAdding && <QuickAddLine goal={goal} day={day} onClose={close} />}
       </ToneProvider>
     </Card>

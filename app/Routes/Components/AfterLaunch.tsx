@@ -3,6 +3,8 @@ import { type FC, useEffect } from 'react';
 import { ToastBanner } from '@Components/overlays/ToastHost';
 import { TaskMenu } from '@Components/tasks/TaskMenuHost';
 import { usePlanner } from '@Contexts/PlannerProvider';
+import type { Planner } from '@Store/planner';
+import { addMonths, monthOf } from '@Utils/days';
 import { keepTrying } from '@Utils/keepTrying';
 import { breathe } from '@Utils/pacing';
 
@@ -26,9 +28,15 @@ const LIKELY_NEXT = [
   TaskMenu,
 ];
 
-const preloadLikelyNext = async (): Promise<void> => {
+const preloadLikelyNext = async ({ views, store }: Planner): Promise<void> => {
   // A chunk that fails here is fetched again, with a message, when it is really wanted.
   for (const part of LIKELY_NEXT) await Promise.allSettled([part.preload(), breathe()]);
+  // Asking is what reads these, and Stats needs them all.
+  for (const step of [0, -1]) {
+    const month = addMonths(monthOf(store.getState().today), step);
+    views.tasksIn(month);
+    views.sessionsIn(month);
+  }
 };
 
 const openTask = (taskId: string): void => navigationRef.navigate('TaskDetail', { taskId });
@@ -48,7 +56,7 @@ const AfterLaunch: FC = () => {
         () => import('@Services/startServices'),
         ({ startServices }) => (services = startServices(planner)),
       );
-      void preloadLikelyNext();
+      void preloadLikelyNext(planner);
     }, SETTLING_MS);
     return () => {
       clearTimeout(timer);

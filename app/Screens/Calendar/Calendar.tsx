@@ -23,6 +23,8 @@ import { addMonths, monthOf, openingDayOf } from '@Utils/days';
 import SuperCalendar from './Components/SuperCalendar';
 import { useCalendarStyles } from './styles';
 
+const ROWS_UNDER_THE_MONTH = 4;
+
 const VIEWS = [
   { value: 'month', label: CALENDAR.month },
   { value: 'super', label: CALENDAR.superCalendar },
@@ -46,7 +48,7 @@ const Calendar: FC<TabProps<'Calendar'>> = ({ route, navigation }) => {
       <AppText variant="heading" headingLevel={2} style={styles.dayName}>
         {fullDayName(day, today)}
       </AppText>
-      <DayTasks day={day} scope="history" />
+      <DayTasks day={day} scope="history" firstRows={isWide ? undefined : ROWS_UNDER_THE_MONTH} />
     </>
   );
 

@@ -22,7 +22,6 @@ export const native = {
 jest.mock('../../../modules/widget-alarm/widgetAlarm', () => ({ redrawWidgetAt: mockRedrawAt }));
 jest.mock('react-native-mmkv', () => ({ createMMKV: () => mockMmkv }));
 jest.mock('react-native-bootsplash', () => ({ hide: mockHideSplash }));
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: jest.fn() }) }));
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock: true }] }));

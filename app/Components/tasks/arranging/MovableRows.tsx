@@ -1,4 +1,4 @@
-import { type FC, useDeferredValue, useMemo } from 'react';
+import { type FC, useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { usePlanner } from '@Contexts/PlannerProvider';
@@ -11,9 +11,6 @@ import { useListParts } from '../deferredListParts';
 import type { RowList } from './dragState';
 import MovableRow from './MovableRow';
 
-/** A screenful. A longer card gets its other rows in the background. */
-const FIRST_ROWS = 24;
-
 /** One goal's tasks on one day, which the user can drag into another order. */
 const MovableRows: FC<{ tasks: readonly Task[] }> = ({ tasks }) => {
   const planner = usePlanner();
@@ -24,11 +21,10 @@ const MovableRows: FC<{ tasks: readonly Task[] }> = ({ tasks }) => {
     (): RowList => ({ planner, scroller, views: new Map() }),
     [planner, scroller],
   );
-  const shown = useDeferredValue(Infinity, tasks.length > FIRST_ROWS ? FIRST_ROWS : undefined);
   return (
     <ClickGuard>
       <View {...handlers} collapsable={false} style={styles.rows}>
-        {tasks.slice(0, shown).map((task) => (
+        {tasks.map((task) => (
           <MovableRow key={task.id} task={task} list={list} hasRoomForTools={isDesk} />
         ))}
       </View>

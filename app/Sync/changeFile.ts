@@ -27,7 +27,8 @@ export interface FileContents {
 export type FileFault = 'foreign' | 'cutShort' | 'damaged' | 'newer' | 'tooLarge';
 
 export interface FileWriter {
-  add(records: readonly StampedRecord[]): void;
+  /** Gives the text that it added. */
+  add(records: readonly StampedRecord[]): string;
   /** The file's text, in parts. */
   finish(): string[];
 }
@@ -38,9 +39,11 @@ export const createFileWriter = ({ deviceId, seq, generation }: FileHeader): Fil
   const parts: string[] = [];
   return {
     add: (records) => {
-      if (records.length === 0) return;
+      if (records.length === 0) return '';
       const lines = records.map((record) => `\n${JSON.stringify(travellingForm(record))}`);
-      parts.push((parts.length > 0 ? ',' : '') + lines.join());
+      const text = (parts.length > 0 ? ',' : '') + lines.join();
+      parts.push(text);
+      return text;
     },
     finish: () => [JSON.stringify(empty).slice(0, -']}'.length), ...parts, '\n]}'],
   };

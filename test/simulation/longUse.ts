@@ -67,7 +67,7 @@ export const moveHistory = async (taskCount, step) => {
   await step('Pass with one change', () => passOver(cloud, synced));
 
   const restored = await openPlanner();
-  const bytes = bytesOf((await step('Make a backup', () => makeBackup(source))).parts.join(''));
+  const bytes = bytesOf((await step('Make a backup', () => makeBackup(source)))[0].parts.join(''));
   const file = { size: bytes.length, bytes: async () => bytes };
   const preview = await step('Inspect it', () => inspectBackup(restored, file));
   await step('Restore it', () => restoreBackup(restored, preview));

@@ -15,6 +15,7 @@ import { bytesOf, changeFileOf } from '../../support/memoryCloud';
 import {
   addRoutine,
   addTask,
+  allRecords,
   openPlanner,
   taskById,
   tasksOn,
@@ -28,7 +29,7 @@ const fileOf = (content) => {
   return { size: bytes.length, bytes: async () => bytes };
 };
 
-const backupOf = async (planner) => fileOf((await makeBackup(planner)).parts.join(''));
+const backupOf = async (planner) => fileOf((await makeBackup(planner))[0].parts.join(''));
 
 const restore = async (planner, file, options) => {
   const preview = await inspectBackup(planner, file);
@@ -50,7 +51,7 @@ const addRoutineInDecember = async (planner) => {
 
 describe('a backup', () => {
   it('is one change file, named after the day', async () => {
-    const { name, parts } = await makeBackup(await openPlanner());
+    const [{ name, parts }] = await makeBackup(await openPlanner());
     expect(name).toBe('dayrondo-backup_2027-01-08.json');
     expect(JSON.parse(parts.join(''))).toMatchObject({ version: 1, records: [] });
   });
@@ -196,4 +197,15 @@ describe('a file that can’t be restored', () => {
     });
     expect(planner.device.mmkv.values.size).toBe(0);
   });
+});
+
+it('splits a backup that would be too large to restore into files that restore in any order', async () => {
+  const [source, target] = [await openPlanner(), await openPlanner()];
+  await addTask(source, 'Read');
+  const files = await makeBackup(source, undefined, 1);
+  expect(files.map(({ name }) => name.slice(-11))).toEqual(['1-of-2.json', '2-of-2.json']);
+  for (const { parts } of files.reverse()) {
+    await restoreBackup(target, await inspectBackup(target, fileOf(parts.join(''))));
+  }
+  expect(await allRecords(target)).toEqual(await allRecords(source));
 });

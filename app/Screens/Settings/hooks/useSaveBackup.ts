@@ -8,8 +8,9 @@ export const useSaveBackup = (): [progress: Progress | null, save: () => Promise
   const planner = usePlanner();
   const [progress, run] = useLongWork();
   const save = (): Promise<void> =>
-    run(BACKUP.saving, async (report) =>
-      planner.device.files.handOver(await makeBackup(planner, report)),
-    ).catch(() => showToast({ message: BACKUP.saveFailed, isProblem: true }));
+    run(BACKUP.saving, async (report) => {
+      for (const file of await makeBackup(planner, report))
+        await planner.device.files.handOver(file);
+    }).catch(() => showToast({ message: BACKUP.saveFailed, isProblem: true }));
   return [progress, save];
 };

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Animated, Easing } from 'react-native';
 
-import { useReducedMotion } from './useReducedMotion';
+import { isMotionReduced } from './useReducedMotion';
 
 const EASE_MS = 320;
 
@@ -9,7 +9,6 @@ const EASE_MS = 320;
 export const useEased = (target: number): number => {
   const [shown, setShown] = useState(target);
   const latest = useRef(target);
-  const reducedMotion = useReducedMotion();
 
   useEffect(() => {
     if (latest.current === target) return undefined;
@@ -17,14 +16,14 @@ export const useEased = (target: number): number => {
     glide.addListener(({ value }) => setShown((latest.current = value)));
     const animation = Animated.timing(glide, {
       toValue: target,
-      duration: reducedMotion ? 0 : EASE_MS,
+      duration: isMotionReduced() ? 0 : EASE_MS,
       easing: Easing.out(Easing.cubic),
       useNativeDriver: false,
     });
     // The last frame can miss the target by a rounding error, which would leave a ring open.
     animation.start(({ finished }) => finished && glide.setValue(target));
     return animation.stop;
-  }, [target, reducedMotion]);
+  }, [target]);
 
   return shown;
 };

@@ -8,4 +8,6 @@ const useMotion = create<{ reduced: boolean }>((set) => {
   return { reduced: false };
 });
 
+export const isMotionReduced = (): boolean => useMotion.getState().reduced;
+
 export const useReducedMotion = (): boolean => useMotion((motion) => motion.reduced);

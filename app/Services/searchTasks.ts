@@ -11,7 +11,7 @@ export interface Findings {
   isComplete: boolean;
 }
 
-const LONGEST_STRETCH_MS = 24;
+const LONGEST_STRETCH_MS = 8;
 const TASKS_BETWEEN_CLOCK_CHECKS = 100;
 const BETWEEN_REPORTS_MS = 250;
 

@@ -1,10 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { FC } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import { useTheme } from '@Contexts/ThemeProvider';
-
-import { LAYOUT } from './layoutStyles';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -14,14 +12,28 @@ interface IconProps {
   color?: string;
 }
 
-/** Decoration only: the control around it carries the name. The box holds its place while the font loads. */
+/** Decoration only: the control around it carries the name. One glyph, since lists hold hundreds. */
 const Icon: FC<IconProps> = ({ name, size = 20, color }) => {
   const theme = useTheme();
+  const box = { width: size, height: size, fontSize: size, lineHeight: size };
   return (
-    <View aria-hidden style={[LAYOUT.center, { width: size, height: size }]}>
-      <Ionicons name={name} size={size} color={color ?? theme.text} />
-    </View>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, box, { color: color ?? theme.text }]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
   );
 };
+
+const styles = StyleSheet.create({
+  glyph: {
+    flexShrink: 0,
+    fontFamily: Ionicons.getFontFamily(),
+    includeFontPadding: false,
+    userSelect: 'none',
+  },
+});
 
 export default Icon;

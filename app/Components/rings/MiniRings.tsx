@@ -1,10 +1,11 @@
 import type { FC } from 'react';
-import { Path } from 'react-native-svg';
 
 import type { Tone } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeProvider';
 import type { Tally } from '@Rules/rings';
 import { arcPath, circlePath } from '@Utils/ringGeometry';
+
+import { Path } from './drawing';
 
 interface MiniRingsProps {
   /** Centres within the surrounding `Svg`. A cell with no tally gets a dot. */

@@ -1,9 +1,10 @@
 import { type FC, memo } from 'react';
-import Svg, { Path } from 'react-native-svg';
 
 import type { Tone } from '@Constants/theme';
 import { useEased } from '@Hooks/useEased';
 import { arcPath, circlePath, type RingShape } from '@Utils/ringGeometry';
+
+import { Path, Svg } from './drawing';
 
 interface ArcProps extends RingShape {
   tone: Tone;

@@ -24,18 +24,17 @@ interface DayTasksProps {
   scope: RingScope;
   /** Shows this goal's tasks only. */
   goalId?: string;
-  /** How many rows, cards' headers included, the first frame has. */
-  firstRows?: number;
 }
 
+/** A card's header counts as a row. */
 const rowsOf = (cards: readonly Tally[]): number => cards.length + sumOfRings(cards).total;
 
-const DayTasks: FC<DayTasksProps> = ({ day, scope, goalId, firstRows = ROWS_ON_A_SCREEN }) => {
+const DayTasks: FC<DayTasksProps> = ({ day, scope, goalId }) => {
   const navigation = useNavigation();
   const goals = useActiveGoals();
   const [addingTo, addTo] = useOpenLine(day);
   const allRings = useView((views) => views.ringsOn(day, scope));
-  const rows = useGradualCount(day, firstRows, allRings && rowsOf(allRings));
+  const rows = useGradualCount(day, ROWS_ON_A_SCREEN, allRings && rowsOf(allRings));
   if (!allRings) return <Loading />;
 
   const isListed = (goal: Goal): boolean => !goalId || goal.id === goalId;

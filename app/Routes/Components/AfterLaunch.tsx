@@ -31,7 +31,8 @@ const LIKELY_NEXT = [
 const preloadLikelyNext = async ({ views, store }: Planner): Promise<void> => {
   // A chunk that fails here is fetched again, with a message, when it is really wanted.
   for (const part of LIKELY_NEXT) await Promise.allSettled([part.preload(), breathe()]);
-  // Asking is what reads these, and Stats needs them all.
+  // Asking is what reads these, for the Inbox and Stats.
+  views.inbox();
   for (const step of [0, -1]) {
     const month = addMonths(monthOf(store.getState().today), step);
     views.tasksIn(month);

@@ -12,6 +12,7 @@ import DayTasks from '@Components/tasks/DayTasks';
 import { CALENDAR } from '@Constants/strings/calendar';
 import { SCREEN_NAMES } from '@Constants/strings/common';
 import { useDayOnShow } from '@Hooks/useDayOnShow';
+import { useGradualCount } from '@Hooks/useGradualCount';
 import { useIsWide } from '@Hooks/useIsWide';
 import { useNeighbouringMonths } from '@Hooks/useNeighbouringMonths';
 import { useToday } from '@Hooks/useToday';
@@ -22,8 +23,6 @@ import { addMonths, monthOf, openingDayOf } from '@Utils/days';
 
 import SuperCalendar from './Components/SuperCalendar';
 import { useCalendarStyles } from './styles';
-
-const ROWS_UNDER_THE_MONTH = 4;
 
 const VIEWS = [
   { value: 'month', label: CALENDAR.month },
@@ -40,6 +39,8 @@ const Calendar: FC<TabProps<'Calendar'>> = ({ route, navigation }) => {
   const width = useTabWidth({ hasAside: !isSuper });
   const ringSize = Math.floor(Math.min(0.8 * (width / 7), 0.09 * useWindowDimensions().height, 88));
   useNeighbouringMonths(month);
+  // A month of rings is enough for one frame; the day's tasks come in the next.
+  const isMonthDrawn = useGradualCount(month, 0, 0) > 0;
 
   const showMonth = (choice: Month): void => chooseDay(openingDayOf(choice, today));
 
@@ -48,7 +49,7 @@ const Calendar: FC<TabProps<'Calendar'>> = ({ route, navigation }) => {
       <AppText variant="heading" headingLevel={2} style={styles.dayName}>
         {fullDayName(day, today)}
       </AppText>
-      <DayTasks day={day} scope="history" firstRows={isWide ? undefined : ROWS_UNDER_THE_MONTH} />
+      {isMonthDrawn && <DayTasks day={day} scope="history" />}
     </>
   );
 

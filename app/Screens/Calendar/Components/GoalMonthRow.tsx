@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
 import { View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
 
 import AppText from '@Components/basics/AppText';
 import { LAYOUT } from '@Components/basics/layoutStyles';
 import Touchable from '@Components/basics/Touchable';
+import { Rect, Svg } from '@Components/rings/drawing';
 import MiniRings from '@Components/rings/MiniRings';
 import { CALENDAR } from '@Constants/strings/calendar';
 import { COMMON } from '@Constants/strings/common';

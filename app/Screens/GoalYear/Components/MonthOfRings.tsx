@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { type FC, memo } from 'react';
 import { View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
 
 import AppText from '@Components/basics/AppText';
 import Touchable from '@Components/basics/Touchable';
+import { Path, Rect, Svg } from '@Components/rings/drawing';
 import MiniRings from '@Components/rings/MiniRings';
 import { CALENDAR } from '@Constants/strings/calendar';
 import { COMMON } from '@Constants/strings/common';

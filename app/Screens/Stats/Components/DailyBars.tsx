@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
 import { View } from 'react-native';
-import Svg, { Path, Rect, Text } from 'react-native-svg';
 
 import AppText from '@Components/basics/AppText';
 import Card from '@Components/basics/Card';
 import Icon from '@Components/basics/Icon';
 import { LAYOUT } from '@Components/basics/layoutStyles';
 import Touchable from '@Components/basics/Touchable';
+import { Path, Rect, Svg, Text } from '@Components/rings/drawing';
 import { STATS } from '@Constants/strings/stats';
 import { FONTS } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeProvider';

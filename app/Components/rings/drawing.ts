@@ -1,0 +1,1 @@
+export { Path, Rect, Svg, Text } from 'react-native-svg';

@@ -6,8 +6,8 @@ import { createPlanner } from '@Store/planner';
 
 import App from './App';
 import { createPhoneDevice } from './platform/phone/device';
-import { registerReminderEvents } from './platform/phone/reminderEvents';
-import { registerWidgetEvents } from './platform/phone/widgetEvents';
+import { registerReminderEvents } from './platform/phone/reminders/events';
+import { registerWidgetEvents } from './platform/phone/widget/events';
 
 const planner = createPlanner(createPhoneDevice());
 

@@ -1,8 +1,8 @@
 import type { Planner } from '@Store/planner';
 import type { Unsubscribe } from '@Types/subscription';
 
-import { startReminders } from './reminders';
-import { startSync } from './sync';
+import { startReminders } from './reminders/reconcile';
+import { startSync } from './sync/startSync';
 import { refreshWidget, startWidget } from './widget';
 
 /** Starts what follows the store. None of it is needed to show Today, so it is loaded after. */

@@ -1,7 +1,7 @@
 import type { CloudFolder } from '@Types/cloud';
 import { CloudError } from '@Utils/cloudError';
 
-import { aroundCalls } from '../../platform/aroundCalls';
+import { aroundCalls } from '../../platform/clouds/aroundCalls';
 import { CLOUD_ROUTE } from './route';
 
 /** The page's side of the middleware. */

@@ -3,7 +3,7 @@ import type { Cloud, CloudFolder } from '@Types/cloud';
 import { CloudError } from '@Utils/cloudError';
 import { sameJson } from '@Utils/json';
 
-import { aroundCalls } from '../../platform/aroundCalls';
+import { aroundCalls } from '../../platform/clouds/aroundCalls';
 import { createServedFolder } from '../cloud/servedFolder';
 import { setCloudSwitches, switchesOf, useCloudSwitches } from '../cloud/switches';
 

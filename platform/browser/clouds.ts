@@ -1,7 +1,7 @@
 import { BROWSER_DRIVE_WORDING, FOLDER_WORDING } from '@Constants/strings/clouds';
 import type { Cloud } from '@Types/cloud';
 
-import { lazyCloud } from '../lazyCloud';
+import { lazyCloud } from '../clouds/lazyCloud';
 
 const drive = (clientId: string): Cloud =>
   lazyCloud({ id: 'drive', wording: BROWSER_DRIVE_WORDING, onByDefault: false }, async () =>

@@ -4,10 +4,10 @@ import { SECOND_MS } from '@Constants/durations';
 import { CloudError } from '@Utils/cloudError';
 import { parseJson } from '@Utils/json';
 
+import type { CloudAccess } from '../clouds/lazyCloud';
 import { createDriveAccess } from '../drive/access';
 import { DRIVE_SCOPE, type GoogleAccount } from '../drive/account';
 import type { DriveOptions } from '../drive/api';
-import type { CloudAccess } from '../lazyCloud';
 
 const SCRIPT_URL = 'https://accounts.google.com/gsi/client';
 /** In localStorage, apart from the records, so that a reload or a second window needs no click. */

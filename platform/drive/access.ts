@@ -1,6 +1,6 @@
 import type { CloudFolder } from '@Types/cloud';
 
-import type { CloudAccess } from '../lazyCloud';
+import type { CloudAccess } from '../clouds/lazyCloud';
 import type { GoogleAccount } from './account';
 import { createDriveApi, type DriveOptions } from './api';
 import { createDriveFolder } from './folder';

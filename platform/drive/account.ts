@@ -1,4 +1,4 @@
-import type { CloudAccess } from '../lazyCloud';
+import type { CloudAccess } from '../clouds/lazyCloud';
 
 export const DRIVE_SCOPE = 'https://www.googleapis.com/auth/drive.appdata';
 

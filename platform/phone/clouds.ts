@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { DRIVE_WORDING, ICLOUD_WORDING } from '@Constants/strings/clouds';
 import type { Cloud } from '@Types/cloud';
 
-import { lazyCloud } from '../lazyCloud';
+import { lazyCloud } from '../clouds/lazyCloud';
 
 const iCloud = (): Cloud =>
   lazyCloud({ id: 'icloud', wording: ICLOUD_WORDING, onByDefault: true }, async () =>

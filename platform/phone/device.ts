@@ -10,9 +10,9 @@ import { createPhoneAiReport } from './aiReport';
 import { createPhoneClouds } from './clouds';
 import { createPhoneFileExchange } from './fileExchange';
 import { createMmkvStorage } from './mmkvStorage';
-import { createPhoneNotifier } from './notifier';
+import { createPhoneNotifier } from './reminders/notifier';
 import { createPhoneShell } from './shell';
-import { createPhoneWidgetHost } from './widgetHost';
+import { createPhoneWidgetHost } from './widget/host';
 
 export const createPhoneDevice = (): Device => ({
   // By default MMKV throws a damaged file away whole.

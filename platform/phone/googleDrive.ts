@@ -3,10 +3,10 @@ import { GoogleSignin, type User } from '@react-native-google-signin/google-sign
 import { CloudError } from '@Utils/cloudError';
 import { createQueue } from '@Utils/pacing';
 
+import type { CloudAccess } from '../clouds/lazyCloud';
 import { createDriveAccess } from '../drive/access';
 import { DRIVE_SCOPE, type GoogleAccount } from '../drive/account';
 import type { DriveOptions } from '../drive/api';
-import type { CloudAccess } from '../lazyCloud';
 
 /** The consent screen lets the user sign in and still withhold the folder. */
 const grantsFolder = (user: User | null): boolean => user?.scopes.includes(DRIVE_SCOPE) ?? false;

@@ -13,9 +13,9 @@ import { breathe } from '@Utils/pacing';
 import { createSignal } from '@Utils/signal';
 
 import { readUploadState } from '../../modules/icloud-uploads/uploadState';
-import { aroundCalls } from '../aroundCalls';
-import { placeholderFor, realNames } from '../iCloudPlaceholders';
-import type { CloudAccess } from '../lazyCloud';
+import { aroundCalls } from '../clouds/aroundCalls';
+import { placeholderFor, realNames } from '../clouds/iCloudPlaceholders';
+import type { CloudAccess } from '../clouds/lazyCloud';
 
 const ROOT = '/';
 const BYTES_DECODED_AT_ONCE = 64 * 1024;

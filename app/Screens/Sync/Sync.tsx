@@ -9,7 +9,7 @@ import MenuItem from '@Components/overlays/MenuItem';
 import { SCREEN_NAMES } from '@Constants/strings/common';
 import { SYNC } from '@Constants/strings/sync';
 import { usePlannerState } from '@Hooks/usePlannerState';
-import { attemptToConnect } from '@Services/attemptToConnect';
+import { attemptToConnect } from '@Services/sync/attemptToConnect';
 
 import CloudCard from './Components/CloudCard';
 import DisconnectRow from './Components/DisconnectRow';

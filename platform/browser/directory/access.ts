@@ -1,6 +1,6 @@
 import { CloudError } from '@Utils/cloudError';
 
-import type { CloudAccess } from '../../lazyCloud';
+import type { CloudAccess } from '../../clouds/lazyCloud';
 import { createDirectoryChoice, type DirectoryChoice } from './choice';
 import { asCloudError, nullOn } from './errors';
 import { createDirectoryFolder } from './folder';

@@ -1,7 +1,7 @@
 import type { CloudFolder } from '@Types/cloud';
 
-import { aroundCalls } from '../../aroundCalls';
-import { realNames } from '../../iCloudPlaceholders';
+import { aroundCalls } from '../../clouds/aroundCalls';
+import { realNames } from '../../clouds/iCloudPlaceholders';
 import { asCloudError, nullOn } from './errors';
 
 /** Chromium writes to a file with this ending, and the real one stays empty until it closes. */

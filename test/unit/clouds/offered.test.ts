@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { createSignal } from '@Utils/signal';
 
 import { createBrowserClouds } from '../../../platform/browser/clouds';
-import { lazyCloud } from '../../../platform/lazyCloud';
+import { lazyCloud } from '../../../platform/clouds/lazyCloud';
 import { createPhoneClouds } from '../../../platform/phone/clouds';
 import { faultOf } from '../../support/clouds/outcomes';
 

@@ -1,13 +1,13 @@
 import '../../support/clouds/iCloudModules';
 
 import { DAY_MS, SECOND_MS } from '@Constants/durations';
-import { startSync } from '@Services/sync';
+import { startSync } from '@Services/sync/startSync';
 import { DEBOUNCE_MS, FIRST_RETRY_MS } from '@Services/sync/triggers';
 import { deleteTask } from '@Store/actions/tasks';
 import { summarizeSync } from '@Utils/syncNames';
 
+import { lazyCloud } from '../../../platform/clouds/lazyCloud';
 import { createDriveAccess } from '../../../platform/drive/access';
-import { lazyCloud } from '../../../platform/lazyCloud';
 import { createICloudAccess } from '../../../platform/phone/iCloud';
 import { driveError, NO_REPLY, startDriveServer } from '../../support/clouds/driveServer';
 import { container, resetContainer } from '../../support/clouds/iCloudDouble';

@@ -41,10 +41,13 @@ const startOn = async (OS) => {
   }));
   const library = jest.requireActual('@notifee/react-native');
   const registered = jest.spyOn(library.default, 'onBackgroundEvent');
-  const notifier = jest.requireActual('../../../platform/phone/notifier').createPhoneNotifier();
+  const notifier = jest
+    .requireActual('../../../platform/phone/reminders/notifier')
+    .createPhoneNotifier();
   const planner = await openPlanner({ notifier });
-  jest.requireActual('../../../platform/phone/reminderEvents').registerReminderEvents(planner);
-  const reconcile = () => jest.requireActual('@Services/reminders').reconcileReminders(planner);
+  jest.requireActual('../../../platform/phone/reminders/events').registerReminderEvents(planner);
+  const reconcile = () =>
+    jest.requireActual('@Services/reminders/reconcile').reconcileReminders(planner);
 
   const task = await addTask(planner, 'Q&A <b>', AT_SIX);
   await reconcile();

@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@Constants/durations';
-import { reconcileReminders, startReminders } from '@Services/reminders';
+import { reconcileReminders, startReminders } from '@Services/reminders/reconcile';
 import { changeSettings } from '@Store/actions/settings';
 import { deleteTask, editTask, moveTask, setTaskDone, tickShownCopy } from '@Store/actions/tasks';
 import { revision } from '@Store/edits';

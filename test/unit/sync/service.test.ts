@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@Constants/durations';
-import { startSync } from '@Services/sync';
 import { CALL_TIMEOUT_MS } from '@Services/sync/guardedFolder';
+import { startSync } from '@Services/sync/startSync';
 import { DEBOUNCE_MS, FIRST_RETRY_MS, POLL_MS } from '@Services/sync/triggers';
 import { deleteTask } from '@Store/actions/tasks';
 import { CloudError } from '@Utils/cloudError';

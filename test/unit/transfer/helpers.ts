@@ -4,7 +4,7 @@ import path from 'node:path';
 import Papa from 'papaparse';
 
 import { exportTasks } from '@Services/exportTasks';
-import { applyImport, chooseImportFiles, previewImport } from '@Services/importTasks';
+import { applyImport, chooseImportFiles, previewImport } from '@Services/importing/importTasks';
 import { entityOf, isDeleted } from '@Sync/record';
 
 import { pickedFile } from '../../support/testFiles';

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { PIECE_BYTES } from '@Rules/importing/table';
-import { previewImport } from '@Services/importTasks';
+import { previewImport } from '@Services/importing/importTasks';
 
 import { pickedFile } from '../../support/testFiles';
 import { openPlanner } from '../../support/testPlanner';

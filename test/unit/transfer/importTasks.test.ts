@@ -1,6 +1,6 @@
 import { RECORDS_PER_COMMIT } from '@Constants/limits';
 import { SKIP_REASONS } from '@Constants/strings/importedRows';
-import { applyImport } from '@Services/importTasks';
+import { applyImport } from '@Services/importing/importTasks';
 import { recentDeletions } from '@Store/actions/deleted';
 import { setGoalArchived } from '@Store/actions/goals';
 import { setTaskDone } from '@Store/actions/tasks';

@@ -7,7 +7,7 @@ import Fact from '@Components/basics/Fact';
 import { LAYOUT } from '@Components/basics/layoutStyles';
 import { useColumn } from '@Components/layout/useColumn';
 import { IMPORT } from '@Constants/strings/importTasks';
-import type { ImportPreview, RowNotice } from '@Services/importTasks';
+import type { ImportPreview, RowNotice } from '@Services/importing/importTasks';
 
 interface PreviewListProps {
   preview: ImportPreview;

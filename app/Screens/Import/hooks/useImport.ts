@@ -14,7 +14,7 @@ import {
   type ImportPreview,
   type ImportResult,
   previewImport,
-} from '@Services/importTasks';
+} from '@Services/importing/importTasks';
 import type { ReportProgress } from '@Utils/pacing';
 
 /** What the screen shows. All are absent before a file is chosen. */

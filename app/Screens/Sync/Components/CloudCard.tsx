@@ -4,7 +4,7 @@ import AppText from '@Components/basics/AppText';
 import Button from '@Components/basics/Button';
 import ProgressBar from '@Components/basics/ProgressBar';
 import { HINDRANCES, SYNC } from '@Constants/strings/sync';
-import { attemptToConnect } from '@Services/attemptToConnect';
+import { attemptToConnect } from '@Services/sync/attemptToConnect';
 import type { CloudStatus, SyncControls } from '@Types/cloud';
 
 import StatusCard from './StatusCard';

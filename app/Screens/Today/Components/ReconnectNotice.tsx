@@ -5,7 +5,7 @@ import Card from '@Components/basics/Card';
 import Fact from '@Components/basics/Fact';
 import { SYNC } from '@Constants/strings/sync';
 import { usePlannerState } from '@Hooks/usePlannerState';
-import { attemptToConnect } from '@Services/attemptToConnect';
+import { attemptToConnect } from '@Services/sync/attemptToConnect';
 
 import { useTodayStyles } from '../styles';
 

@@ -6,7 +6,7 @@ import type { Unsubscribe } from '@Types/subscription';
 import { addDays } from '@Utils/days';
 import { sameJson } from '@Utils/json';
 
-import { openReminderLog } from './reminders/reminderLog';
+import { openReminderLog } from './reminderLog';
 
 /** Lets a tick be painted first, and makes one pass of a burst of changes. */
 const SETTLING_MS = 200;

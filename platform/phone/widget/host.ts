@@ -3,9 +3,9 @@ import { Platform } from 'react-native';
 
 import type { WidgetHost } from '@Types/widget';
 
-import { APP_GROUP } from './appIds';
-import { createAndroidWidgetHost } from './widget/androidHost';
-import { createSharedStorageHost } from './widget/sharedStorageHost';
+import { APP_GROUP } from '../appIds';
+import { createAndroidWidgetHost } from './androidHost';
+import { createSharedStorageHost } from './sharedStorageHost';
 
 export const createPhoneWidgetHost = (): WidgetHost =>
   Platform.OS === 'ios'

@@ -2,11 +2,11 @@ import { Platform } from 'react-native';
 import { registerWidgetTaskHandler } from 'react-native-android-widget';
 
 import { attempt } from '@Services/feedback';
-import { reconcileReminders } from '@Services/reminders';
+import { reconcileReminders } from '@Services/reminders/reconcile';
 import { applyCheckOff, refreshWidget } from '@Services/widget';
 import type { Planner } from '@Store/planner';
 
-import { CHECK_OFF, drawAndroidWidget } from './widget/AndroidWidget';
+import { CHECK_OFF, drawAndroidWidget } from './AndroidWidget';
 
 /** Android starts the app with no screen to draw its widget or to pass on a tap. */
 export const registerWidgetEvents = (planner: Planner): void => {

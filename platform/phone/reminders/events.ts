@@ -1,12 +1,12 @@
 import notifee, { type Event, EventType } from '@notifee/react-native';
 
 import { attempt } from '@Services/feedback';
-import { reconcileReminders } from '@Services/reminders';
+import { reconcileReminders } from '@Services/reminders/reconcile';
 import { refreshWidget } from '@Services/widget';
 import { setTaskDone } from '@Store/actions/tasks';
 import type { Planner } from '@Store/planner';
 
-import { ACTION, reportTap } from './reminderTaps';
+import { ACTION, reportTap } from './taps';
 
 /** The notification goes only once the tick is stored. */
 const tick = async (planner: Planner, taskId: string): Promise<void> => {

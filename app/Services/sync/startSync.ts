@@ -6,8 +6,8 @@ import type { Cloud, SyncControls } from '@Types/cloud';
 import type { Unsubscribe } from '@Types/subscription';
 import type { Instant } from '@Types/time';
 
-import { type CloudLink, createCloudLink } from './sync/cloudLink';
-import { startTriggers } from './sync/triggers';
+import { type CloudLink, createCloudLink } from './cloudLink';
+import { startTriggers } from './triggers';
 
 const controlsFor = (links: readonly CloudLink[]): SyncControls => {
   const linkTo = ({ id }: Cloud): CloudLink => {

@@ -16,7 +16,7 @@ import { FIXED_COLORS } from '@Constants/theme';
 import type { Notifier, Permission, Reminder } from '@Types/notifier';
 import { createSignal } from '@Utils/signal';
 
-import { ACTION, onTap } from './reminderTaps';
+import { ACTION, onTap } from './taps';
 
 /** Android's channel and iOS's category. */
 const KIND = 'reminders';

@@ -1,7 +1,7 @@
 import { SYNC } from '@Constants/strings/sync';
 import { CloudError } from '@Utils/cloudError';
 
-import { attempt, showToast } from './feedback';
+import { attempt, showToast } from '../feedback';
 
 /** Calls `connect` at once, while the tap still counts, and tells the user if it fails. */
 export const attemptToConnect = (connect: () => Promise<void>): Promise<boolean> =>

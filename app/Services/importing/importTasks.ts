@@ -12,10 +12,10 @@ import { forEachPaced } from '@Utils/forEachPaced';
 import { memoize, memoizeByObject, remembered } from '@Utils/memoize';
 import type { ReportProgress } from '@Utils/pacing';
 
-import { findKnownRows } from './importing/findKnownRows';
-import { type ImportFile, readRows, readTables } from './importing/readFiles';
-import { storeRows } from './importing/storeRows';
-import { undoImport } from './importing/undoImport';
+import { findKnownRows } from './findKnownRows';
+import { type ImportFile, readRows, readTables } from './readFiles';
+import { storeRows } from './storeRows';
+import { undoImport } from './undoImport';
 
 export interface ChosenFiles {
   outcome: 'chosen';

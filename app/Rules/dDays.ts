@@ -1,7 +1,7 @@
 import type { DDay } from '@Types/entities';
 import type { Day } from '@Types/time';
 import { daysBetween } from '@Utils/days';
-import { compare } from '@Utils/json';
+import { compare } from '@Utils/lists';
 
 export const dDayLabel = (targetDate: Day, today: Day): string => {
   const daysLeft = daysBetween(today, targetDate);

@@ -1,7 +1,7 @@
 import { GOAL_COLORS } from '@Constants/goalColors';
 import { NO_GOAL_NAME } from '@Constants/strings/goalNames';
 import type { Goal, GoalColor } from '@Types/entities';
-import { compare } from '@Utils/json';
+import { compare } from '@Utils/lists';
 import { memoizeByObject } from '@Utils/memoize';
 
 /** Where the tasks of a deleted goal show. */

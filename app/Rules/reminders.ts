@@ -2,7 +2,7 @@ import { REMINDERS_SCHEDULED } from '@Constants/limits';
 import type { Goal, Task } from '@Types/entities';
 import type { Reminder } from '@Types/notifier';
 import type { WallTime } from '@Types/time';
-import { compare } from '@Utils/json';
+import { compare } from '@Utils/lists';
 import { instantOf } from '@Utils/wallClock';
 
 import { goalOf } from './goals';

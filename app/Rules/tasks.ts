@@ -1,7 +1,7 @@
 import type { Task } from '@Types/entities';
 import type { Day } from '@Types/time';
 import { addDays } from '@Utils/days';
-import { compare } from '@Utils/json';
+import { compare } from '@Utils/lists';
 import { dayPart, timePart } from '@Utils/wallClock';
 
 type Placement = Pick<Task, 'date' | 'reminderAt'>;

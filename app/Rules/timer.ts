@@ -3,7 +3,7 @@ import { LONG_SESSION_HOURS } from '@Constants/limits';
 import type { Pause, TimerSession } from '@Types/entities';
 import type { Day, Instant } from '@Types/time';
 import { addDays } from '@Utils/days';
-import { compare } from '@Utils/json';
+import { compare } from '@Utils/lists';
 import { instantOf } from '@Utils/wallClock';
 
 export type SessionTimes = Pick<TimerSession, 'startedAt' | 'endedAt' | 'pauses' | 'seconds'>;

@@ -3,7 +3,7 @@ import type { WIDGET_NOTES } from '@Constants/strings/widget';
 import { WIDGET_GRIDS } from '@Constants/widget';
 import type { Instant } from '@Types/time';
 import type { CheckOff, WidgetDay, WidgetSize, WidgetSnapshot, WidgetTask } from '@Types/widget';
-import { chunksOf } from '@Utils/pacing';
+import { chunksOf } from '@Utils/lists';
 import { plannerDayAt } from '@Utils/wallClock';
 
 export type WidgetNote = keyof typeof WIDGET_NOTES;

@@ -2,13 +2,13 @@ import { widgetDay, widgetSnapshot } from '@Rules/widgetSnapshot';
 import { tickShownCopy } from '@Store/actions/tasks';
 import type { Planner } from '@Store/planner';
 import { recordOf } from '@Sync/record';
-import { isInstant, isObject, isValidRecord } from '@Sync/recordSchema';
+import { isInstant, isValidRecord } from '@Sync/recordSchema';
 import type { Task } from '@Types/entities';
 import type { Unsubscribe } from '@Types/subscription';
 import type { CheckOff, WidgetSnapshot } from '@Types/widget';
 import { addDays, daysFromTo } from '@Utils/days';
-import { forEachPaced } from '@Utils/forEachPaced';
-import { parseJson } from '@Utils/json';
+import { isObject, parseJson } from '@Utils/json';
+import { forEachPaced } from '@Utils/pacing';
 import { plannerDayAt } from '@Utils/wallClock';
 
 import { attempt } from './feedback';

@@ -1,11 +1,11 @@
 import { MAX_BACKUP_MEGABYTES } from '@Constants/limits';
 import type { ChangeFile, StampedRecord } from '@Types/records';
+import { isObject } from '@Utils/json';
 import { inSlices, type ReportProgress } from '@Utils/pacing';
 
 import { admitRecord } from './intake';
 import { outlineOf, type Span } from './jsonOutline';
 import { travellingForm } from './record';
-import { isObject } from './recordSchema';
 
 export const FILE_VERSION = 1;
 export const MAX_FILE_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;

@@ -2,7 +2,7 @@
 import * as v from 'valibot';
 
 import type { Instant } from '@Types/time';
-import { compare } from '@Utils/json';
+import { compare } from '@Utils/lists';
 
 const FILE_NOTE = v.object({
   generation: v.number(),

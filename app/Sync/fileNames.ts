@@ -1,4 +1,4 @@
-import { compare } from '@Utils/json';
+import { compare } from '@Utils/lists';
 
 const FILE_NAME = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}-\d{1,15}\.json$/i;
 const DEVICE_ID_LENGTH = 36;

@@ -1,9 +1,10 @@
 // Files are untrusted. What is done to a record here depends on the record alone, never on the
 // device or the time, so that every device accepts the same records in the same form.
 import type { StampedRecord } from '@Types/records';
+import { isObject } from '@Utils/json';
 
 import { withoutStrays, withUpdatedAt } from './record';
-import { isInstant, isObject, isValidRecord } from './recordSchema';
+import { isInstant, isValidRecord } from './recordSchema';
 
 const DEEPEST_NESTING = 16;
 

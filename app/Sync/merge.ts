@@ -1,5 +1,6 @@
 import type { Stamp, StampedRecord } from '@Types/records';
-import { canonicalJson, compare, hasOwn } from '@Utils/json';
+import { canonicalJson, hasOwn } from '@Utils/json';
+import { compare } from '@Utils/lists';
 
 import { withUpdatedAt } from './record';
 

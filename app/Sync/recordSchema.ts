@@ -6,6 +6,7 @@ import type { EntityName } from '@Types/entities';
 import type { Stamp, StampedRecord } from '@Types/records';
 import type { Instant } from '@Types/time';
 import { isDay } from '@Utils/days';
+import { isObject } from '@Utils/json';
 import { fitsLength } from '@Utils/text';
 import { isTimeOfDay, isWallTime } from '@Utils/wallClock';
 
@@ -13,9 +14,6 @@ import { hasContent, LAST_INSTANT } from './record';
 
 /** A routine generates a task for each day since `from`, so centuries of them would hang the app. */
 const EARLIEST_ROUTINE_DAY = '2000-01-01';
-
-export const isObject = (value: unknown): value is Record<string, unknown> =>
-  typeof value === 'object' && value !== null && !Array.isArray(value);
 
 const isStamp = (value: unknown): value is Stamp =>
   Array.isArray(value) &&

@@ -1,3 +1,8 @@
+import { compare } from './lists';
+
+export const isObject = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
 export const hasOwn = (object: object, key: string): boolean =>
   Object.prototype.hasOwnProperty.call(object, key);
 
@@ -9,9 +14,6 @@ export const parseJson = (text: string): unknown => {
     return undefined;
   }
 };
-
-export const compare = <Value extends string | number>(a: Value, b: Value): number =>
-  Number(a > b) - Number(a < b);
 
 /** JSON with sorted keys, so that equal values give equal text. */
 export const canonicalJson = (value: unknown): string => {

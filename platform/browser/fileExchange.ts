@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@Constants/durations';
 import type { FileExchange, FileType, PickedFile } from '@Types/fileExchange';
-import { forEachPaced } from '@Utils/forEachPaced';
+import { forEachPaced } from '@Utils/pacing';
 
 const EXTENSIONS: Record<FileType, string> = {
   'text/csv': '.csv,.tsv,.txt',

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { createMMKV } from 'react-native-mmkv';
 
 import type { Device } from '@Types/device';
-import { createLocks } from '@Utils/pacing';
+import { createLocks } from '@Utils/queue';
 
 import { lifecycle } from '../lifecycle';
 import { systemClock } from '../systemClock';

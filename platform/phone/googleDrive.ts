@@ -1,7 +1,7 @@
 import { GoogleSignin, type User } from '@react-native-google-signin/google-signin';
 
 import { CloudError } from '@Utils/cloudError';
-import { createQueue } from '@Utils/pacing';
+import { createQueue } from '@Utils/queue';
 
 import type { CloudAccess } from '../clouds/lazyCloud';
 import { createDriveAccess } from '../drive/access';

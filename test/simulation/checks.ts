@@ -3,7 +3,8 @@ import assert from 'node:assert/strict';
 import { DAY_MS } from '@Constants/durations';
 import { merge } from '@Sync/merge';
 import { isDeleted, keyOf, travellingForm } from '@Sync/record';
-import { canonicalJson, compare, sameJson } from '@Utils/json';
+import { canonicalJson, sameJson } from '@Utils/json';
+import { compare } from '@Utils/lists';
 
 import { createSimulatedDevice } from './simulatedDevice';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { createLocks } from '@Utils/pacing';
+import { createLocks } from '@Utils/queue';
 import { createSignal } from '@Utils/signal';
 import { instantOf } from '@Utils/wallClock';
 

@@ -1,8 +1,8 @@
 // Todoist keeps a date as the user typed it: "4 Jan", "in 5 days", "every mon, thu at 7pm".
 import type { Day, TimeOfDay, Weekday } from '@Types/time';
 import { addDays, isDay } from '@Utils/days';
+import { chunksOf } from '@Utils/lists';
 import { memoize } from '@Utils/memoize';
-import { chunksOf } from '@Utils/pacing';
 import { calendarDayAt, dayPart, instantOf, timePart, wallTimeAt } from '@Utils/wallClock';
 
 import type { Language } from './languages';

@@ -3,8 +3,8 @@ import type { Reading } from '@Rules/importing/reading';
 import type { Planner } from '@Store/planner';
 import { findStoredTasks } from '@Store/storedRecords';
 import type { Day } from '@Types/time';
-import { forEachPaced } from '@Utils/forEachPaced';
 import { memoize, remembered } from '@Utils/memoize';
+import { forEachPaced } from '@Utils/pacing';
 import { plannerDayAt } from '@Utils/wallClock';
 
 /**

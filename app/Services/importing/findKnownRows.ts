@@ -7,8 +7,7 @@ import { findStoredTasks } from '@Store/storedRecords';
 import type { Task } from '@Types/entities';
 import type { Month } from '@Types/time';
 import { monthOf } from '@Utils/days';
-import { forEachPaced } from '@Utils/forEachPaced';
-import { breathe, type ReportProgress } from '@Utils/pacing';
+import { breathe, forEachPaced, type ReportProgress } from '@Utils/pacing';
 
 import { findEarlierDays } from './earlierDays';
 

@@ -8,9 +8,8 @@ import type { ImportKind } from '@Rules/importing/table';
 import type { DayOrder } from '@Rules/importing/writtenDates';
 import type { Planner } from '@Store/planner';
 import type { StampedRecord } from '@Types/records';
-import { forEachPaced } from '@Utils/forEachPaced';
 import { memoize, memoizeByObject, remembered } from '@Utils/memoize';
-import type { ReportProgress } from '@Utils/pacing';
+import { forEachPaced, type ReportProgress } from '@Utils/pacing';
 
 import { findKnownRows } from './findKnownRows';
 import { type ImportFile, readRows, readTables } from './readFiles';

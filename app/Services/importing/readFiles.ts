@@ -13,8 +13,7 @@ import {
 } from '@Rules/importing/table';
 import type { PickedFile } from '@Types/fileExchange';
 import type { Day } from '@Types/time';
-import { forEachPaced } from '@Utils/forEachPaced';
-import { breathe, type ReportProgress } from '@Utils/pacing';
+import { breathe, forEachPaced, type ReportProgress } from '@Utils/pacing';
 
 export interface ImportFile extends Table {
   clues: DayOrderClues;

@@ -6,10 +6,9 @@ import type { Planner } from '@Store/planner';
 import { findStoredTasks } from '@Store/storedRecords';
 import type { EntityName } from '@Types/entities';
 import type { StampedRecord } from '@Types/records';
-import { forEachPaced } from '@Utils/forEachPaced';
 import { sameJson } from '@Utils/json';
 import { memoize } from '@Utils/memoize';
-import { inSlices, type ReportProgress } from '@Utils/pacing';
+import { forEachPaced, inSlices, type ReportProgress } from '@Utils/pacing';
 
 const withdrawalIfUntouched = ({ entity, id, stamps }: StampedRecord): Edit => ({
   ...withdrawal(entity as EntityName, id),

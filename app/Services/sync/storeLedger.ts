@@ -9,7 +9,8 @@ import type { Ledger, VisitRecords } from '@Sync/ledger';
 import { keyOf, travellingForm } from '@Sync/record';
 import type { StampedRecord } from '@Types/records';
 import { sameJson } from '@Utils/json';
-import { breathe, chunksOf, inSlices } from '@Utils/pacing';
+import { chunksOf } from '@Utils/lists';
+import { breathe, inSlices } from '@Utils/pacing';
 
 const sumOf = (counts: readonly number[]): number => counts.reduce((sum, count) => sum + count, 0);
 

@@ -14,10 +14,12 @@ import type { StampedRecord } from '@Types/records';
 import type { StoredText } from '@Types/storage';
 import type { Day } from '@Types/time';
 import { monthOf } from '@Utils/days';
-import { compare, hasOwn, parseJson } from '@Utils/json';
+import { hasOwn, parseJson } from '@Utils/json';
+import { compare } from '@Utils/lists';
 import { memoizeByObject } from '@Utils/memoize';
 
-import { KEY, parseStoredDays, type StoredDays } from '../persistence/rows';
+import { KEY } from '../persistence/rows';
+import { parseStoredDays, type StoredDays } from '../persistence/storedDays';
 import { DEFAULT_SETTINGS, readSettings } from '../settings';
 import type { PlannerState } from '../state';
 import { createGroups, type Groups } from './groups';

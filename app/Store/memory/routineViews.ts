@@ -11,7 +11,7 @@ import type { Day } from '@Types/time';
 import { daysOfMonth, monthOf, monthsFromTo } from '@Utils/days';
 import { remembered } from '@Utils/memoize';
 
-import { hasDay, hasEveryDay } from '../persistence/rows';
+import { hasDay, hasEveryDay } from '../persistence/storedDays';
 import type { PlannerState } from '../state';
 import { createDerived } from './derived';
 import type { Memory } from './memory';

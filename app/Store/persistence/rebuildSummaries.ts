@@ -3,8 +3,9 @@ import type { StampedRecord } from '@Types/records';
 import type { ShelfStorage, StoredText } from '@Types/storage';
 import { inSlices } from '@Utils/pacing';
 
-import { isRecordKey, KEY, parseCatalog, parseRecordRow, parseStoredDays } from './rows';
+import { isRecordKey, KEY, parseCatalog, parseRecordRow } from './rows';
 import { shelvesOf } from './shelves';
+import { parseStoredDays } from './storedDays';
 import { catalogWrites, storedDaysWrites } from './summaries';
 
 export const isDamagedSummary = ({ key, text }: StoredText): boolean =>

@@ -3,7 +3,8 @@ import type { Device } from '@Types/device';
 import type { LocalRecord, StampedRecord } from '@Types/records';
 import type { StorageWrite, StoredText } from '@Types/storage';
 import { parseJson } from '@Utils/json';
-import { createQueue, inSlices } from '@Utils/pacing';
+import { inSlices } from '@Utils/pacing';
+import { createQueue } from '@Utils/queue';
 
 import { applyEdit, type Edit, type Outcome } from './applyEdit';
 import {

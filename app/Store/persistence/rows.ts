@@ -5,8 +5,6 @@ import { keyOf } from '@Sync/record';
 import { isValidRecord } from '@Sync/recordSchema';
 import type { LocalRecord } from '@Types/records';
 import type { StorageWrite, StoredText } from '@Types/storage';
-import type { Day, Month } from '@Types/time';
-import { dayOfMonth, daysOfMonth, monthOf } from '@Utils/days';
 import { parseJson } from '@Utils/json';
 
 import { SHELF, shelvesOf } from './shelves';
@@ -60,26 +58,4 @@ const CATALOG = v.array(v.string());
 export const parseCatalog = (text = '[]'): string[] | undefined => {
   const value = parseJson(text);
   return v.is(CATALOG, value) ? value : undefined;
-};
-
-/** The days on which one routine has a stored task or a deletion marker: a bit a day, by month. */
-export type StoredDays = Record<string, number>;
-
-const STORED_DAYS = v.record(v.string(), v.number());
-
-export const parseStoredDays = (text = '{}'): StoredDays | undefined => {
-  const value = parseJson(text);
-  return v.is(STORED_DAYS, value) ? value : undefined;
-};
-
-const bitOf = (day: Day): number => 1 << (dayOfMonth(day) - 1);
-
-export const hasDay = (days: StoredDays | undefined, day: Day): boolean =>
-  ((days?.[monthOf(day)] ?? 0) & bitOf(day)) !== 0;
-
-export const hasEveryDay = (days: StoredDays | undefined, month: Month): boolean =>
-  days?.[month] === 2 ** daysOfMonth(month).length - 1;
-
-export const addDay = (days: StoredDays, day: Day): void => {
-  days[monthOf(day)] = (days[monthOf(day)] ?? 0) | bitOf(day);
 };

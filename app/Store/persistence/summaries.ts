@@ -5,8 +5,9 @@ import type { StorageWrite } from '@Types/storage';
 import type { Day } from '@Types/time';
 import { remembered } from '@Utils/memoize';
 
-import { addDay, hasDay, KEY, parseCatalog, parseStoredDays, type StoredDays } from './rows';
+import { KEY, parseCatalog } from './rows';
 import { isListed, SHELF } from './shelves';
+import { hasDay, markDay, parseStoredDays, type StoredDays } from './storedDays';
 
 const storedDaysKeyOf = ({ entity, data }: StampedRecord): string | undefined =>
   entity === 'task' && data.routineId && data.routineDate
@@ -34,7 +35,7 @@ export const storedDaysWrites = (
     const days = remembered(summaries, key, () => parseStoredDays(texts.get(key)) ?? {});
     const day = record.data.routineDate as Day;
     if (!hasDay(days, day)) grown.add(key);
-    addDay(days, day);
+    markDay(days, day);
   }
   return [...grown].map((key) => summaryRow(key, summaries.get(key)));
 };

@@ -1,8 +1,7 @@
 // The app's half of the exchange with a widget that runs in a process of its own.
 import { WIDGET_DAYS_AHEAD } from '@Constants/widget';
-import { isObject } from '@Sync/recordSchema';
 import type { CheckOff, CheckOffQueue, WidgetHost } from '@Types/widget';
-import { parseJson } from '@Utils/json';
+import { isObject, parseJson } from '@Utils/json';
 
 /** The widget alone writes `checkOffs` and the app alone the others, so no write undoes another. */
 export const SHARED_KEYS = { snapshot: 'snapshot', applied: 'applied', checkOffs: 'checkOffs' };

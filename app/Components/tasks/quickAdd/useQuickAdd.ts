@@ -12,7 +12,7 @@ import { attempt, showToast } from '@Services/feedback';
 import { createTask } from '@Store/actions/tasks';
 import type { Day } from '@Types/time';
 import { shortDayName } from '@Utils/dayNames';
-import { createQueue } from '@Utils/pacing';
+import { createQueue } from '@Utils/queue';
 
 import { requiredText } from '../../forms/textRules';
 

@@ -15,7 +15,7 @@ import type { DayTally } from '@Rules/stats';
 import type { Goal } from '@Types/entities';
 import type { Day } from '@Types/time';
 import { monthsFromTo } from '@Utils/days';
-import { chunksOf } from '@Utils/pacing';
+import { chunksOf } from '@Utils/lists';
 
 import { useGoalHistory } from '../hooks/useGoalHistory';
 import { styles, YEAR_PADDING } from '../styles';

@@ -12,7 +12,7 @@ import { attemptWithUndo } from '@Services/feedback';
 import { leaveAsMissed } from '@Store/actions/tasks';
 import type { Task } from '@Types/entities';
 import { familiarDayName } from '@Utils/dayNames';
-import { compare } from '@Utils/json';
+import { compare } from '@Utils/lists';
 
 import type { Offer } from '../hooks/useCarryOver';
 import OfferButtons from './OfferButtons';

@@ -1,4 +1,5 @@
 import type { Goal, Ring, Task } from '@Types/entities';
+import { sumOf } from '@Utils/lists';
 import { remembered } from '@Utils/memoize';
 
 import { goalOf, inGoalOrder } from './goals';
@@ -25,6 +26,6 @@ export const ringsOf = (tasks: readonly Task[], goals: readonly Goal[]): GoalTas
 export const isClosed = ({ done, total }: Tally): boolean => total > 0 && done === total;
 
 export const sumOfRings = (rings: readonly Tally[]): Tally => ({
-  done: rings.reduce((sum, { done }) => sum + done, 0),
-  total: rings.reduce((sum, { total }) => sum + total, 0),
+  done: sumOf(rings, ({ done }) => done),
+  total: sumOf(rings, ({ total }) => total),
 });

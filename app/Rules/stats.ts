@@ -1,6 +1,7 @@
 import type { Goal, Ring, Task, TimerSession } from '@Types/entities';
 import type { Day, Month } from '@Types/time';
 import { daysOfMonth, firstDayOf, lastDayOf, monthOf } from '@Utils/days';
+import { sumOf } from '@Utils/lists';
 
 import { goalOf, NO_GOAL } from './goals';
 import { sumOfRings, type Tally } from './rings';
@@ -81,7 +82,7 @@ const totalsOf = (records: MonthRecords, goals: readonly Goal[], today: Day): Mo
     days,
     rate: rateOf(tally),
     rateSoFar: rateOf(sumOfRings(days.filter(({ day }) => day <= today))),
-    seconds: rows.reduce((sum, { seconds }) => sum + seconds, 0),
+    seconds: sumOf(rows, ({ seconds }) => seconds),
     goals: rows.map((row) => ({ ...row, rate: rateOf(row) })),
   };
 };

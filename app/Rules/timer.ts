@@ -3,7 +3,7 @@ import { LONG_SESSION_HOURS } from '@Constants/limits';
 import type { Pause, TimerSession } from '@Types/entities';
 import type { Day, Instant } from '@Types/time';
 import { addDays } from '@Utils/days';
-import { compare } from '@Utils/lists';
+import { compare, sumOf } from '@Utils/lists';
 import { instantOf } from '@Utils/wallClock';
 
 export type SessionTimes = Pick<TimerSession, 'startedAt' | 'endedAt' | 'pauses' | 'seconds'>;
@@ -27,7 +27,7 @@ export const isPaused = (session: SessionTimes): boolean =>
 
 export const secondsAt = (session: SessionTimes, now: Instant): number => {
   if (session.endedAt !== null) return session.seconds;
-  const counted = countedSpans(session, now).reduce((sum, [start, end]) => sum + end - start, 0);
+  const counted = sumOf(countedSpans(session, now), ([start, end]) => end - start);
   return Math.floor(counted / SECOND_MS);
 };
 
@@ -76,7 +76,7 @@ export const settleRunning = (unended: readonly TimerSession[]): TimerSession[] 
   });
 
 export const totalSeconds = (sessions: readonly TimerSession[]): number =>
-  sessions.reduce((sum, { endedAt, seconds }) => sum + (endedAt === null ? 0 : seconds), 0);
+  sumOf(sessions, ({ endedAt, seconds }) => (endedAt === null ? 0 : seconds));
 
 /** Counts the part of a finished session spent on these days, split at midnight. */
 export const secondsCounter = (first: Day, last: Day): ((session: TimerSession) => number) => {
@@ -87,10 +87,7 @@ export const secondsCounter = (first: Day, last: Day): ((session: TimerSession) 
     const times = lasting(session.seconds, session.startedAt, session.pauses);
     const spans = countedSpans(times, times.endedAt ?? 0);
     const spentBefore = (edge: Instant): number => {
-      const spent = spans.reduce(
-        (sum, [start, end]) => sum + Math.max(0, Math.min(end, edge) - start),
-        0,
-      );
+      const spent = sumOf(spans, ([start, end]) => Math.max(0, Math.min(end, edge) - start));
       return Math.min(session.seconds, Math.round(spent / SECOND_MS));
     };
     return spentBefore(closes) - spentBefore(opens);

@@ -4,9 +4,8 @@ import type { ExportRange } from '@Rules/spreadsheet/exportRange';
 import { SHEET_OPENING, sheetFileName, sheetLines, sheetRowOf } from '@Rules/spreadsheet/taskSheet';
 import { newestFirst } from '@Rules/tasks';
 import { totalSeconds } from '@Rules/timer';
-import { SHELF } from '@Store/persistence/shelves';
 import type { Planner } from '@Store/planner';
-import { findStoredTasks } from '@Store/storedRecords';
+import { undatedTasks } from '@Store/storedRecords';
 import type { Task } from '@Types/entities';
 import type { Day } from '@Types/time';
 import { daysOfMonth } from '@Utils/days';
@@ -63,8 +62,7 @@ export const exportTasks = async (
   await inSlices(daysByMonth, 1, ([days = []]) => writeDays(days), onProgress);
 
   if (withInbox) {
-    // The Inbox view would leave archived goals out.
-    const undated = await findStoredTasks(planner, [SHELF.inbox], () => true);
+    const undated = await undatedTasks(planner);
     await write(undated.sort(newestFirst).reverse());
   }
   if (rows === 0) return { outcome: 'nothingToExport' };

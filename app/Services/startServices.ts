@@ -1,5 +1,6 @@
 import type { Planner } from '@Store/planner';
 import type { Unsubscribe } from '@Types/subscription';
+import { stopAll } from '@Utils/signal';
 
 import { startReminders } from './reminders/reconcile';
 import { startSync } from './sync/startSync';
@@ -11,5 +12,5 @@ export const startServices = async (planner: Planner): Promise<Unsubscribe> => {
   // Check-offs come first, or a reminder that the widget cancelled would be scheduled again.
   await refreshWidget(planner);
   const stops = [stopWidget, startReminders(planner), startSync(planner)];
-  return () => stops.forEach((stop) => stop());
+  return () => stopAll(stops);
 };

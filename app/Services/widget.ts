@@ -9,6 +9,7 @@ import type { CheckOff, WidgetSnapshot } from '@Types/widget';
 import { addDays, daysFromTo } from '@Utils/days';
 import { isObject, parseJson } from '@Utils/json';
 import { forEachPaced } from '@Utils/pacing';
+import { stopAll } from '@Utils/signal';
 import { plannerDayAt } from '@Utils/wallClock';
 
 import { attempt } from './feedback';
@@ -91,5 +92,5 @@ export const startWidget = (planner: Planner): Unsubscribe => {
     lifecycle.onBackground(refreshNow),
     () => clearTimeout(timer),
   ];
-  return () => stops.forEach((stop) => stop());
+  return () => stopAll(stops);
 };

@@ -4,7 +4,7 @@ import type { Device } from '@Types/device';
 import type { StampedRecord } from '@Types/records';
 import type { Subscribe } from '@Types/subscription';
 import type { Day, Instant } from '@Types/time';
-import { createSignal } from '@Utils/signal';
+import { createSignal, stopAll } from '@Utils/signal';
 import { plannerDayAt } from '@Utils/wallClock';
 
 import { createLoader } from './memory/loader';
@@ -168,6 +168,6 @@ export const createPlanner = (device: Device): Planner => {
       changedOutside.forEach(followOtherWindow);
       open().catch(fail);
     },
-    close: () => subscriptions.forEach((stop) => stop()),
+    close: () => stopAll(subscriptions),
   };
 };

@@ -5,8 +5,10 @@ import type { LocalRecord } from '@Types/records';
 import { remembered } from '@Utils/memoize';
 import { inSlices, type ReportProgress } from '@Utils/pacing';
 
-import { readSentShelf } from './persistence/shelves';
+import { readSentShelf, SHELF } from './persistence/shelves';
 import type { Planner } from './planner';
+
+const SHELVES_SEARCHED_AT_ONCE = 3;
 
 /** Visits every record once, deleted and unknown ones included, a batch at a time. */
 export const visitAllRecords = (
@@ -34,9 +36,13 @@ export const findStoredTasks = async (
   matches: (task: Task) => boolean,
 ): Promise<Task[]> => {
   const found: Task[][] = [];
-  await inSlices(shelves, 3, async (slice) => {
+  await inSlices(shelves, SHELVES_SEARCHED_AT_ONCE, async (slice) => {
     const records = await repository.read({ shelves: slice });
     found.push(records.map(({ record }) => entityOf<'task'>(record)).filter(matches));
   });
   return found.flat();
 };
+
+/** Unlike the Inbox view, this keeps the tasks of archived goals. */
+export const undatedTasks = (planner: Planner): Promise<Task[]> =>
+  findStoredTasks(planner, [SHELF.inbox], () => true);

@@ -1,6 +1,7 @@
 import { MAX_BACKUP_MEGABYTES } from '@Constants/limits';
 import type { ChangeFile, StampedRecord } from '@Types/records';
 import { isObject } from '@Utils/json';
+import { sumOf } from '@Utils/lists';
 import { inSlices, type ReportProgress } from '@Utils/pacing';
 
 import { admitRecord } from './intake';
@@ -87,7 +88,7 @@ export const readChangeFile = async (
   if (bytes.length > MAX_FILE_BYTES) return 'tooLarge';
   const { frame, arrays, closed } = await outlineOf(bytes);
   if (!closed) return beginsLikeOurs(bytes) ? 'cutShort' : 'foreign';
-  if (frame.reduce((sum, [start, end]) => sum + end - start, 0) > MAX_FRAME_BYTES) {
+  if (sumOf(frame, ([start, end]) => end - start) > MAX_FRAME_BYTES) {
     return beginsAsNewer(bytes) ? 'newer' : 'foreign';
   }
 

@@ -1,6 +1,7 @@
 // Keeps the folder small: scattered records are written again together, and emptied files removed.
 import { DAY_MS } from '@Constants/durations';
 import { DAYS_DELETED_CONTENT_IS_KEPT } from '@Constants/limits';
+import { sumOf } from '@Utils/lists';
 
 import { type FileNote, waitIsOver } from './cursor';
 import type { Pass } from './passContext';
@@ -23,7 +24,7 @@ export const takeCensus = async (pass: Pass): Promise<void> => {
   const isFull = waitIsOver(cursor.countedAt, DAY_MS, pass.now());
   if (!isFull && uncounted.length === 0) return;
 
-  const arrived = uncounted.reduce((sum, [, { records }]) => sum + records, 0);
+  const arrived = sumOf(uncounted, ([, { records }]) => records);
   const largest = isFull ? Infinity : arrived + limits.recordsPerFile / 10;
   const due = files.filter(([, { residents }]) => residents !== 0 && (residents ?? 0) <= largest);
   for (const [name, note] of due) {
@@ -52,7 +53,7 @@ export const compact = async (pass: Pass): Promise<void> => {
   cursor.compactedAt = now;
   await ledger.saveCursor(cursor);
   const names = unsettled.map(([name]) => name);
-  const count = notes.reduce((sum, { residents = 0 }) => sum + residents, 0);
+  const count = sumOf(notes, ({ residents = 0 }) => residents);
   await writeRecords(pass, count, (visit) => ledger.visitResidents(names, visit));
   await takeCensus(pass);
 };

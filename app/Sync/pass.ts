@@ -1,3 +1,5 @@
+import { sumOf } from '@Utils/lists';
+
 import { compact, removeEmptyFiles, takeCensus } from './compaction';
 import type { Pass, PassSetup } from './passContext';
 import { followListing, listFolder, receiveNewFiles, rereadAfterDamage } from './receiving';
@@ -56,7 +58,7 @@ export const runPass = async (setup: PassSetup, agreed = false): Promise<PassRep
     strangerFolder: false,
     lateFiles,
     awaitedFiles: countAwaited(),
-    skippedRecords: notes.reduce((sum, { skipped }) => sum + skipped, 0),
+    skippedRecords: sumOf(notes, ({ skipped }) => skipped),
     needsUpdate: notes.some((note) => note.newer),
   };
 };

@@ -1,4 +1,4 @@
-import type { Subscribe } from '@Types/subscription';
+import type { Subscribe, Unsubscribe } from '@Types/subscription';
 
 export interface Signal<Value = void> {
   subscribe: Subscribe<Value>;
@@ -15,3 +15,6 @@ export const createSignal = <Value = void>(): Signal<Value> => {
     emit: (value) => [...listeners].forEach((listener) => listener(value)),
   };
 };
+
+export const stopAll = (stops: readonly (Unsubscribe | undefined)[]): void =>
+  stops.forEach((stop) => stop?.());

@@ -4,6 +4,8 @@ import { HINDRANCES, SYNC } from '@Constants/strings/sync';
 import type { CloudStatus } from '@Types/cloud';
 import type { Instant } from '@Types/time';
 
+import { sumOf } from './lists';
+
 const lastSyncName = (lastSyncAt: Instant, now: Instant): string => {
   const since = now - lastSyncAt;
   if (since < MINUTE_MS) return SYNC.syncedJustNow;
@@ -28,7 +30,7 @@ export const summarizeSync = (clouds: readonly CloudStatus[], now: Instant): Syn
     const status = hindrance ? HINDRANCES[hindrance].status : SYNC.needsUpdate;
     return { status, icon: 'cloud-offline-outline', isProblem: true };
   }
-  const awaited = connected.reduce((sum, { awaitedFiles }) => sum + awaitedFiles, 0);
+  const awaited = sumOf(connected, ({ awaitedFiles }) => awaitedFiles);
   if (awaited > 0) return { status: SYNC.awaiting(awaited), icon: 'sync-outline' };
   if (connected.some(({ state, lastSyncAt }) => state === 'syncing' || lastSyncAt === null)) {
     return { status: SYNC.syncing, icon: 'sync-outline' };

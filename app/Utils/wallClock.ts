@@ -44,3 +44,6 @@ export const plannerDayAt = (instant: Instant, dayStartsAt: number): Day => {
 /** When a time chosen for a planner day comes round: before the day starts means after midnight. */
 export const wallTimeOn = (day: Day, time: TimeOfDay, dayStartsAt: number): WallTime =>
   `${isBeforeDayStart(time, dayStartsAt) ? addDays(day, 1) : day}T${time}`;
+
+/** `2027-01-20 19:00` */
+export const spellWallTime = (wallTime: WallTime): string => wallTime.replace('T', ' ');

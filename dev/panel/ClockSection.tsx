@@ -5,7 +5,7 @@ import Chip from '@Components/basics/Chip';
 import { LAYOUT } from '@Components/basics/layoutStyles';
 import Section from '@Components/basics/Section';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@Constants/durations';
-import { wallTimeAt } from '@Utils/wallClock';
+import { spellWallTime, wallTimeAt } from '@Utils/wallClock';
 
 import { devDevice } from '../device';
 
@@ -21,7 +21,7 @@ const ClockSection: FC = () => {
   const { clock } = devDevice;
   const now = useSyncExternalStore(clock.onMinute, () => wallTimeAt(clock.now()));
   return (
-    <Section title={`Clock: ${now.replace('T', ' ')}`}>
+    <Section title={`Clock: ${spellWallTime(now)}`}>
       <View style={LAYOUT.wrap}>
         {Object.entries(MOVES).map(([label, milliseconds]) => (
           <Chip key={label} label={label} onPress={() => clock.move(milliseconds)} />

@@ -8,7 +8,7 @@ import { LAYOUT } from '@Components/basics/layoutStyles';
 import ListRow from '@Components/basics/ListRow';
 import Section from '@Components/basics/Section';
 import type { Reminder } from '@Types/notifier';
-import { wallTimeAt } from '@Utils/wallClock';
+import { spellWallTime, wallTimeAt } from '@Utils/wallClock';
 
 import { devDevice } from '../device';
 
@@ -20,7 +20,7 @@ const PERMISSIONS = [
 
 const LISTED = 5;
 
-const timeOf = ({ at }: Reminder): string => wallTimeAt(at).replace('T', ' ');
+const timeOf = ({ at }: Reminder): string => spellWallTime(wallTimeAt(at));
 
 const NotifierSection: FC = () => {
   const { notifier } = devDevice;

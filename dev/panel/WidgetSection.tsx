@@ -10,6 +10,7 @@ import { themedStyles } from '@Hooks/themedStyles';
 import { goToToday } from '@Routes/moves';
 import { refreshWidget } from '@Services/widget';
 import type { WidgetDay } from '@Types/widget';
+import { stopAll } from '@Utils/signal';
 
 import { devDevice } from '../device';
 
@@ -35,7 +36,7 @@ const WidgetSection: FC<WidgetSectionProps> = ({ onOpenApp }) => {
     const stops = [devDevice.widget.onRedraw(redraw), devDevice.clock.onMinute(redraw)];
     void refreshWidget(planner);
     return () => {
-      stops.forEach((stop) => stop());
+      stopAll(stops);
       void refreshWidget(planner);
     };
   }, [planner]);

@@ -1,5 +1,5 @@
 import type { Clock } from '@Types/device';
-import { createSignal } from '@Utils/signal';
+import { createSignal, stopAll } from '@Utils/signal';
 
 import { systemClock } from '../../platform/systemClock';
 
@@ -23,7 +23,7 @@ export const createMovableClock = (): MovableClock => {
     now: () => systemClock.now() + offset,
     onMinute: (listener) => {
       const stops = [systemClock.onMinute(listener), moves.subscribe(listener)];
-      return () => stops.forEach((stop) => stop());
+      return () => stopAll(stops);
     },
     move: (milliseconds) => setOffset(offset + milliseconds),
     reset: () => setOffset(0),

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@Constants/durations';
 import { PRIORITY_NAMES } from '@Constants/strings/importedRows';
 import type { Instant, WallTime } from '@Types/time';
-import { dayPart, timePart } from '@Utils/wallClock';
+import { dayPart, spellWallTime, timePart } from '@Utils/wallClock';
 
 import { keepInMemo, type Reading, type ReadingContext, startReading } from './reading';
 import { scheduleOfRule } from './schedules';
@@ -53,7 +53,7 @@ const readReminders = (reading: Reading, triggers: string, start: WallTime): voi
     );
     const at = shifted(start, sign ? -span : span);
     if (!reading.reminderTime && dayPart(at) === reading.date) reading.reminderTime = timePart(at);
-    else keepInMemo(reading, 'reminder', at.replace('T', ' '));
+    else keepInMemo(reading, 'reminder', spellWallTime(at));
   }
 };
 

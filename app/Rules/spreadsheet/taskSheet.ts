@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import type { Goal, Task } from '@Types/entities';
 import type { Day } from '@Types/time';
 import { wholeMinutes } from '@Utils/durationNames';
-import { wallTimeAt } from '@Utils/wallClock';
+import { spellWallTime, wallTimeAt } from '@Utils/wallClock';
 
 import { NEEDS_GUARD } from './formulaGuard';
 
@@ -20,7 +20,7 @@ export const sheetRowOf = (task: Task, goal: Goal, timerSeconds: number): string
   goal.name,
   task.title,
   task.done ? 'Yes' : 'No',
-  task.done && task.doneAt !== null ? wallTimeAt(task.doneAt).replace('T', ' ') : '',
+  task.done && task.doneAt !== null ? spellWallTime(wallTimeAt(task.doneAt)) : '',
   String(wholeMinutes(timerSeconds)),
   // Within a cell, spreadsheets break lines with a bare line feed.
   task.memo.replace(/\r\n?/g, '\n'),

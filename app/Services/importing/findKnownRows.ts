@@ -1,9 +1,8 @@
 import { goalOf } from '@Rules/goals';
 import { claim, createTally, type Likeness, type Tally } from '@Rules/importing/matching';
 import type { Reading } from '@Rules/importing/reading';
-import { SHELF } from '@Store/persistence/shelves';
 import type { Planner } from '@Store/planner';
-import { findStoredTasks } from '@Store/storedRecords';
+import { undatedTasks } from '@Store/storedRecords';
 import type { Task } from '@Types/entities';
 import type { Month } from '@Types/time';
 import { monthOf } from '@Utils/days';
@@ -30,8 +29,7 @@ const tallyLiveRecords = async (
     await breathe();
   }
   if (wanted.has(null)) {
-    // The Inbox view would leave archived goals out.
-    await forEachPaced(await findStoredTasks(planner, [SHELF.inbox], () => true), count);
+    await forEachPaced(await undatedTasks(planner), count);
   }
   for (const { goalId, title } of planner.store.getState().routines) {
     tally.add({ goalName: nameOf(goalId), title, place: 'routine' }, false);

@@ -13,6 +13,7 @@ import {
 } from '@Rules/importing/table';
 import type { PickedFile } from '@Types/fileExchange';
 import type { Day } from '@Types/time';
+import { sumOf } from '@Utils/lists';
 import { breathe, forEachPaced, type ReportProgress } from '@Utils/pacing';
 
 export interface ImportFile extends Table {
@@ -30,7 +31,7 @@ export const readTables = async (
   const tooLarge = picked.find(({ size }) => size > MAX_BYTES);
   if (tooLarge) throw new ImportRefusal('tooLarge', tooLarge.name);
 
-  const pieces = picked.reduce((sum, { size }) => sum + Math.ceil(size / PIECE_BYTES), 0);
+  const pieces = sumOf(picked, ({ size }) => Math.ceil(size / PIECE_BYTES));
   let piecesRead = 0;
   const report = (): void => onProgress?.(piecesRead, pieces);
   const files: ImportFile[] = [];
@@ -64,7 +65,7 @@ export const readRows = async (
   onProgress?: ReportProgress,
 ): Promise<Reading[]> => {
   const { DATE_PARSERS: parsers } = await import('@Rules/dateParsers');
-  const total = files.reduce((sum, { rows }) => sum + rows.length, 0);
+  const total = sumOf(files, ({ rows }) => rows.length);
   const readings: Reading[] = [];
   const take = (reading: Reading | undefined): void => {
     if (!reading) return;

@@ -5,6 +5,7 @@ import type { Limitation, Reminder } from '@Types/notifier';
 import type { Unsubscribe } from '@Types/subscription';
 import { addDays } from '@Utils/days';
 import { sameJson } from '@Utils/json';
+import { stopAll } from '@Utils/signal';
 
 import { openReminderLog } from './reminderLog';
 
@@ -95,6 +96,6 @@ export const startReminders = (planner: Planner): Unsubscribe => {
 
   return () => {
     clearTimeout(timer);
-    stops.forEach((stop) => stop());
+    stopAll(stops);
   };
 };

@@ -5,6 +5,7 @@ import { waitIsOver } from '@Sync/cursor';
 import type { Cloud, SyncControls } from '@Types/cloud';
 import type { Unsubscribe } from '@Types/subscription';
 import type { Instant } from '@Types/time';
+import { stopAll } from '@Utils/signal';
 
 import { type CloudLink, createCloudLink } from './cloudLink';
 import { startTriggers } from './triggers';
@@ -77,7 +78,7 @@ export const startSync = (planner: Planner): Unsubscribe => {
 
   return () => {
     stage = 'stopped';
-    stops.forEach((stop) => stop());
+    stopAll(stops);
     store.setState({ clouds: [], syncControls: null });
   };
 };

@@ -9,10 +9,8 @@ import type { Ledger, VisitRecords } from '@Sync/ledger';
 import { keyOf, travellingForm } from '@Sync/record';
 import type { StampedRecord } from '@Types/records';
 import { sameJson } from '@Utils/json';
-import { chunksOf } from '@Utils/lists';
+import { chunksOf, sumOf } from '@Utils/lists';
 import { breathe, inSlices } from '@Utils/pacing';
-
-const sumOf = (counts: readonly number[]): number => counts.reduce((sum, count) => sum + count, 0);
 
 export const createStoreLedger = (planner: Planner, cloudId: string): Ledger => {
   const { repository } = planner;
@@ -21,6 +19,9 @@ export const createStoreLedger = (planner: Planner, cloudId: string): Ledger => 
 
   const homeShelves = (files: readonly string[]): string[] =>
     files.map((file) => SHELF.home(cloudId, file));
+
+  const countOn = async (shelves: readonly string[]): Promise<number> =>
+    sumOf(await storage.countShelves(shelves), (count) => count);
 
   const sentShelves = async (side: 'sent' | 'waiting'): Promise<string[]> => {
     // Another window may have just added a shelf.
@@ -80,9 +81,9 @@ export const createStoreLedger = (planner: Planner, cloudId: string): Ledger => 
       }));
     },
     evict: (files) => evictFrom(homeShelves(files)),
-    countWaiting: async () => sumOf(await storage.countShelves(await sentShelves('waiting'))),
+    countWaiting: async () => countOn(await sentShelves('waiting')),
     visitWaiting: async (visit) => visitShelves(await sentShelves('waiting'), visit),
-    countResidents: async (file) => sumOf(await storage.countShelves(homeShelves([file]))),
+    countResidents: (file) => countOn(homeShelves([file])),
     visitResidents: (files, visit) => visitShelves(homeShelves(files), visit),
     knowsAnyOf: async (records) => {
       for (const [index, slice] of chunksOf(records, RECORDS_PER_COMMIT).entries()) {
@@ -95,6 +96,6 @@ export const createStoreLedger = (planner: Planner, cloudId: string): Ledger => 
       repository
         .shelvesIn('sent')
         .some((shelf) => readSentShelf(shelf).cloudIds.some((id) => id !== cloudId)),
-    countSetAside: async () => sumOf(await storage.countShelves([SHELF.setAside])),
+    countSetAside: () => countOn([SHELF.setAside]),
   };
 };

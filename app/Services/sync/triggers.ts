@@ -3,6 +3,7 @@ import type { Planner } from '@Store/planner';
 import { waitIsOver } from '@Sync/cursor';
 import type { Unsubscribe } from '@Types/subscription';
 import type { Instant } from '@Types/time';
+import { stopAll } from '@Utils/signal';
 
 import type { CloudLink, Errand } from './cloudLink';
 
@@ -80,7 +81,7 @@ export const startTriggers = (planner: Planner, link: CloudLink): Unsubscribe =>
 
   look();
   return () => {
-    subscriptions.forEach((stop) => stop?.());
+    stopAll(subscriptions);
     timers.forEach((timer) => clearTimeout(timer));
   };
 };

@@ -4,7 +4,7 @@ import type { DayTally } from '@Rules/stats';
 import type { Planner } from '@Store/planner';
 import type { Month } from '@Types/time';
 import { monthOf } from '@Utils/days';
-import { breathe } from '@Utils/pacing';
+import { breathe, startStretch } from '@Utils/pacing';
 
 const LONGEST_STRETCH_MS = 10;
 
@@ -31,13 +31,13 @@ export const followGoalHistory = (
     const thisWalk = ++latestWalk;
     const { goals, today } = planner.store.getState();
     const { archived } = goalOf(goals, goalId);
-    let since = performance.now();
+    let isStretchOver = startStretch(LONGEST_STRETCH_MS);
 
     const ringsIn = async (month: Month): Promise<DayTally[]> => {
       const tasks = await planner.read((views) => views.tasksIn(month));
-      if (performance.now() - since > LONGEST_STRETCH_MS) {
+      if (isStretchOver()) {
         await breathe();
-        since = performance.now();
+        isStretchOver = startStretch(LONGEST_STRETCH_MS);
       }
       // As on the calendar, an archived goal has no days to come.
       return ringsOfGoal(tasks, goals, goalId).filter(({ day }) => !archived || day <= today);

@@ -3,7 +3,7 @@ import type { Planner } from '@Store/planner';
 import type { Task } from '@Types/entities';
 import type { Day } from '@Types/time';
 import { daysOfMonth } from '@Utils/days';
-import { breathe } from '@Utils/pacing';
+import { breathe, startStretch } from '@Utils/pacing';
 
 export interface Findings {
   /** The Inbox first, then the latest day first. */
@@ -34,13 +34,13 @@ export const searchTasks = async (
   const found = matchesAmong(await planner.read(views.inbox), query);
   views.wholeHistory();
 
-  let breathedAt = performance.now();
+  let isStretchOver = startStretch(LONGEST_STRETCH_MS);
   let unchecked = 0;
   const isOutOfBreath = (coming: readonly Task[]): boolean => {
     unchecked += coming.length + 1;
     if (unchecked < TASKS_BETWEEN_CLOCK_CHECKS) return false;
     unchecked = 0;
-    return performance.now() - breathedAt > LONGEST_STRETCH_MS;
+    return isStretchOver();
   };
 
   let reported = { at: -Infinity, count: 0 };
@@ -60,7 +60,7 @@ export const searchTasks = async (
         reportSoFar(false);
         await breathe();
         tasks = await planner.read(() => views.tasksOn(day));
-        breathedAt = performance.now();
+        isStretchOver = startStretch(LONGEST_STRETCH_MS);
       }
       if (signal?.aborted) return;
       for (const task of matchesAmong(tasks, query)) found.push(task);

@@ -2,6 +2,7 @@ import { SECOND_MS } from '@Constants/durations';
 import type { Cloud, CloudFolder } from '@Types/cloud';
 import { CloudError } from '@Utils/cloudError';
 import { sameJson } from '@Utils/json';
+import { sleep } from '@Utils/pacing';
 
 import { aroundCalls } from '../../platform/clouds/aroundCalls';
 import { createServedFolder } from '../cloud/servedFolder';
@@ -20,7 +21,7 @@ const withSwitches = (device: string, folder: CloudFolder): CloudFolder =>
     const chosen = only === null || only === call;
     if (signedOut) throw new CloudError('signedOut');
     if (offline) throw new CloudError('unreachable');
-    if (slow && chosen) await new Promise((resolve) => setTimeout(resolve, SLOW_CALL_MS));
+    if (slow && chosen) await sleep(SLOW_CALL_MS);
     if (refusing && chosen) throw new CloudError('refused');
     if (full && call === 'write') throw new CloudError('full');
     const result = await run();

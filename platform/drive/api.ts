@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { sleep } from '@Utils/pacing';
+
 import type { TokenSource } from './account';
 import { createSender, parseReply, type Wait } from './requests';
 import { upload } from './upload';
@@ -30,8 +32,6 @@ export interface DriveApi {
   create(name: string, bytes: Uint8Array): Promise<string>;
   delete(id: string): Promise<void>;
 }
-
-const sleep: Wait = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
 export const createDriveApi = (
   tokens: TokenSource,

@@ -8,7 +8,7 @@ import type { PickedFile } from '@Types/fileExchange';
 import type { StampedRecord } from '@Types/records';
 import type { Instant } from '@Types/time';
 import { sameJson } from '@Utils/json';
-import { inSlices, type ReportProgress } from '@Utils/pacing';
+import { inHalf, inSlices, type ReportProgress } from '@Utils/pacing';
 import { calendarDayAt } from '@Utils/wallClock';
 
 import { BackupError } from './backupError';
@@ -52,12 +52,8 @@ export const inspectBackup = async (
   onProgress?: ReportProgress,
 ): Promise<BackupPreview> => {
   if (file.size > MAX_FILE_BYTES) throw new BackupError('tooLarge');
-  const inHalf =
-    (half: 0 | 1): ReportProgress =>
-    (done, total) =>
-      onProgress?.(Math.floor(50 * (half + done / total)), 100);
 
-  const contents = await readChangeFile(await file.bytes(), inHalf(0));
+  const contents = await readChangeFile(await file.bytes(), inHalf('first', onProgress));
   if (typeof contents === 'string') throw new BackupError(contents);
 
   const preview: BackupPreview = {
@@ -75,7 +71,7 @@ export const inspectBackup = async (
     const here = new Map(stored.map(({ record }) => [keyOf(record), record]));
     for (const saved of slice) tally(preview, saved, here.get(keyOf(saved)));
   };
-  await inSlices(contents.records, RECORDS_PER_COMMIT, compareSlice, inHalf(1));
+  await inSlices(contents.records, RECORDS_PER_COMMIT, compareSlice, inHalf('second', onProgress));
 
   const savedOn = calendarDayAt(preview.lastChangeAt ?? 0);
   const routineTasks = await deletedRoutineTasks(planner, contents.records, savedOn);

@@ -9,7 +9,7 @@ import type { DayOrder } from '@Rules/importing/writtenDates';
 import type { Planner } from '@Store/planner';
 import type { StampedRecord } from '@Types/records';
 import { memoize, memoizeByObject, remembered } from '@Utils/memoize';
-import { forEachPaced, type ReportProgress } from '@Utils/pacing';
+import { forEachPaced, inHalf, type ReportProgress } from '@Utils/pacing';
 
 import { findKnownRows } from './findKnownRows';
 import { type ImportFile, readRows, readTables } from './readFiles';
@@ -111,15 +111,15 @@ export const previewImport = async (
   onProgress?: ReportProgress,
 ): Promise<ImportPreview> => {
   if (question && !answer) throw new Error('The order of day and month has not been answered');
-  const reportHalf =
-    (half: 0 | 1): ReportProgress =>
-    (done, total) =>
-      onProgress?.(half * total + done, 2 * total);
 
   const { today } = planner.store.getState();
-  const all = await readRows(files, { today, dayOrder: answer ?? 'dayFirst' }, reportHalf(0));
+  const all = await readRows(
+    files,
+    { today, dayOrder: answer ?? 'dayFirst' },
+    inHalf('first', onProgress),
+  );
   const readings = all.filter(({ skipped }) => !skipped);
-  const known = await findKnownRows(planner, readings, reportHalf(1));
+  const known = await findKnownRows(planner, readings, inHalf('second', onProgress));
 
   const [counts, skipped, adjusted] = [noCounts(), [] as RowNotice[], [] as RowNotice[]];
   const findGoal = goalFinder(planner.store.getState().goals);

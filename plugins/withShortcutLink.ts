@@ -1,6 +1,7 @@
-import { CodeGenerator, type ConfigPlugin, withMainActivity } from 'expo/config-plugins';
+import type { ConfigPlugin } from 'expo/config-plugins';
 
 import { NEW_TASK_LINK } from '../platform/phone/appIds';
+import { withOnCreateCode } from './withOnCreateCode';
 
 const AS_LINK = `    if (savedInstanceState == null && intent.action == "expo.modules.quickactions.SHORTCUT") {
       val isFromRecents = (intent.flags and android.content.Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY) != 0
@@ -13,16 +14,6 @@ const AS_LINK = `    if (savedInstanceState == null && intent.action == "expo.mo
  * the widget or a reminder has often started that already, so there the shortcut becomes a link.
  */
 const withShortcutLink: ConfigPlugin = (config) =>
-  withMainActivity(config, (activity) => {
-    activity.modResults.contents = CodeGenerator.mergeContents({
-      src: activity.modResults.contents,
-      newSrc: AS_LINK,
-      tag: 'shortcut-link',
-      anchor: /super\.onCreate\(/,
-      offset: 0,
-      comment: '    //',
-    }).contents;
-    return activity;
-  });
+  withOnCreateCode(config, { tag: 'shortcut-link', kotlin: AS_LINK, place: 'beforeSuper' });
 
 export default withShortcutLink;

@@ -1,4 +1,6 @@
-import { CodeGenerator, type ConfigPlugin, withMainActivity } from 'expo/config-plugins';
+import type { ConfigPlugin } from 'expo/config-plugins';
+
+import { withOnCreateCode } from './withOnCreateCode';
 
 const LOCK = `    if (resources.configuration.smallestScreenWidthDp < 600) {
       requestedOrientation = android.content.pm.ActivityInfo.SCREEN_ORIENTATION_PORTRAIT
@@ -6,16 +8,6 @@ const LOCK = `    if (resources.configuration.smallestScreenWidthDp < 600) {
 
 /** Android's manifest has one orientation for phones and tablets alike. */
 const withUprightPhones: ConfigPlugin = (config) =>
-  withMainActivity(config, (activity) => {
-    activity.modResults.contents = CodeGenerator.mergeContents({
-      src: activity.modResults.contents,
-      newSrc: LOCK,
-      tag: 'upright-phones',
-      anchor: /super\.onCreate\(/,
-      offset: 1,
-      comment: '    //',
-    }).contents;
-    return activity;
-  });
+  withOnCreateCode(config, { tag: 'upright-phones', kotlin: LOCK, place: 'afterSuper' });
 
 export default withUprightPhones;

@@ -65,7 +65,7 @@ const keep = (step: UndoStep): void => {
   undoSteps = [...undoSteps, step].slice(-UNDO_STEPS_KEPT);
 };
 
-export const offerUndo = (message: string, undo: Undo): void => {
+const offerUndo = (message: string, undo: Undo): void => {
   const step = { message, undo };
   keep(step);
   showToast({ message, action: { label: COMMON.undo, run: () => takeBack(step) } });

@@ -8,7 +8,7 @@ import { admitRecord } from './intake';
 import { outlineOf, type Span } from './jsonOutline';
 import { travellingForm } from './record';
 
-export const FILE_VERSION = 1;
+const FILE_VERSION = 1;
 export const MAX_FILE_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 export const LAST_GENERATION = 2 ** 31;
 

@@ -33,8 +33,9 @@ export const writeRecords = async (
   let gathered: StampedRecord[] = [];
   let written = 0;
   const writeNext = async (): Promise<void> => {
-    await pass.onProgress?.(written, Math.max(total, ++written));
+    await pass.onProgress?.(written, Math.max(total, written + 1));
     await writeFile(pass, gathered.splice(0, recordsPerFile));
+    written++;
   };
   await source(async (batch) => {
     gathered = gathered.concat(batch);

@@ -67,7 +67,7 @@ export const daysFromTo = (first: Day, last: Day): Day[] =>
     .flatMap((month) => daysOfMonth(month))
     .filter((day) => day >= first && day <= last);
 
-export const startOfWeek = (day: Day, weekStart: WeekStart): Day =>
+const startOfWeek = (day: Day, weekStart: WeekStart): Day =>
   addDays(day, weekStart === 'mon' ? 1 - weekdayOf(day) : -(weekdayOf(day) % 7));
 
 export const weekOf = (day: Day, weekStart: WeekStart): Day[] => {

@@ -24,12 +24,12 @@ export interface Likeness {
 /** How many live records of one likeness no row has been matched with yet. */
 export type Unmatched = Record<'done' | 'open', number>;
 
-export interface Tally {
+export interface MatchPool {
   add(likeness: Likeness, done: boolean): void;
   find(likeness: Likeness): Unmatched | undefined;
 }
 
-export const createTally = (): Tally => {
+export const createMatchPool = (): MatchPool => {
   const counts = new Map<string, Unmatched>();
   const foldedGoal = memoize(foldedName);
   const keyOf = ({ goalName, title, place }: Likeness): string =>

@@ -1,5 +1,5 @@
 import { goalOf } from '@Rules/goals';
-import { claim, createTally, type Likeness, type Tally } from '@Rules/importing/matching';
+import { claim, createMatchPool, type Likeness, type MatchPool } from '@Rules/importing/matching';
 import type { Reading } from '@Rules/importing/reading';
 import type { Planner } from '@Store/planner';
 import { undatedTasks } from '@Store/storedRecords';
@@ -11,15 +11,15 @@ import { breathe, forEachPaced, type ReportProgress } from '@Utils/pacing';
 import { findEarlierDays } from './earlierDays';
 
 /** Null among the months stands for the Inbox. */
-const tallyLiveRecords = async (
+const poolOfLiveRecords = async (
   planner: Planner,
   wanted: ReadonlySet<Month | null>,
   onProgress?: ReportProgress,
-): Promise<Tally> => {
-  const tally = createTally();
+): Promise<MatchPool> => {
+  const pool = createMatchPool();
   const nameOf = (goalId: string): string => goalOf(planner.store.getState().goals, goalId).name;
   const count = ({ goalId, title, date, done }: Task): void =>
-    tally.add({ goalName: nameOf(goalId), title, place: date }, done);
+    pool.add({ goalName: nameOf(goalId), title, place: date }, done);
 
   const inUse = await planner.read((views) => views.monthsInUse());
   const months = inUse.filter((month) => wanted.has(month));
@@ -32,9 +32,9 @@ const tallyLiveRecords = async (
     await forEachPaced(await undatedTasks(planner), count);
   }
   for (const { goalId, title } of planner.store.getState().routines) {
-    tally.add({ goalName: nameOf(goalId), title, place: 'routine' }, false);
+    pool.add({ goalName: nameOf(goalId), title, place: 'routine' }, false);
   }
-  return tally;
+  return pool;
 };
 
 /** The rows that the planner already has. Each live task or routine accounts for one row. */
@@ -46,12 +46,12 @@ export const findKnownRows = async (
   const earlierDays = await findEarlierDays(planner, readings);
   const months = new Set<Month | null>(earlierDays.map(([, day]) => monthOf(day)));
   await forEachPaced(readings, ({ date }) => months.add(date && monthOf(date)));
-  const tally = await tallyLiveRecords(planner, months, onProgress);
+  const pool = await poolOfLiveRecords(planner, months, onProgress);
 
   const known = new Set<Reading>();
   const match = (reading: Reading, place: Likeness['place'], ...states: boolean[]): void => {
     if (known.has(reading)) return;
-    const alike = tally.find({ goalName: reading.goalName, title: reading.title, place });
+    const alike = pool.find({ goalName: reading.goalName, title: reading.title, place });
     if (alike && states.some((done) => claim(alike, done))) known.add(reading);
   };
   const placeOf = ({ schedule, date }: Reading): Likeness['place'] => (schedule ? 'routine' : date);

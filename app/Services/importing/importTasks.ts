@@ -121,7 +121,9 @@ export const previewImport = async (
   const readings = all.filter(({ skipped }) => !skipped);
   const known = await findKnownRows(planner, readings, inHalf('second', onProgress));
 
-  const [counts, skipped, adjusted] = [noCounts(), [] as RowNotice[], [] as RowNotice[]];
+  const counts = noCounts();
+  const skipped: RowNotice[] = [];
+  const adjusted: RowNotice[] = [];
   const findGoal = goalFinder(planner.store.getState().goals);
   const goals = new Map<string, GoalPreview>();
   const goalPreviewFor = memoize((written: string): GoalPreview => {

@@ -3,7 +3,7 @@ import type { CloudFolder } from '@Types/cloud';
 import { CloudError } from '@Utils/cloudError';
 
 export const CALL_TIMEOUT_MS = MINUTE_MS;
-export const TRANSFER_TIMEOUT_MS = 2 * MINUTE_MS;
+const TRANSFER_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** Ends a pass whose folder the user has disconnected, or may have swapped for another. */
 export class PassCalledOff extends Error {}

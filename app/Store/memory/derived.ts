@@ -1,6 +1,6 @@
 type Derive<Value> = (key: string, inputs: readonly unknown[], make: () => Value) => Value;
 
-export const sameItems = (a: readonly unknown[], b: readonly unknown[]): boolean =>
+const sameItems = (a: readonly unknown[], b: readonly unknown[]): boolean =>
   a.length === b.length && a.every((item, index) => item === b[index]);
 
 /** Gives the same value for a key until one of its inputs changes, so screens can skip a render. */

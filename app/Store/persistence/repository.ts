@@ -77,8 +77,8 @@ export const createRepository = (
       if (writes.length === 0 || texts.has(KEY.format)) return writes;
       return [{ key: KEY.format, text: String(STORE_FORMAT), shelves: [] }, ...writes];
     });
-    const setAside = writes.filter(({ shelves }) => shelves[0] === SHELF.setAside).length;
-    if (setAside > 0) listener.onSetAside(setAside);
+    const rescued = writes.filter(({ shelves }) => shelves[0] === SHELF.setAside).length;
+    if (rescued > 0) listener.onSetAside(rescued);
     const others = writes.flatMap(({ key, text }) =>
       text === null || isRecordKey(key) ? [] : [{ key, text }],
     );
@@ -110,9 +110,13 @@ export const createRepository = (
       const unreadable: StoredText[] = [];
       await inSlices([...rows.values()], ROWS_PARSED_AT_ONCE, (slice) => {
         for (const row of slice) {
-          const local = isRecordKey(row.key) ? parseRecordRow(row) : null;
+          if (!isRecordKey(row.key)) {
+            batch.others.push(row);
+            continue;
+          }
+          const local = parseRecordRow(row);
           if (local) batch.records.push(local);
-          else (local === null ? batch.others : unreadable).push(row);
+          else unreadable.push(row);
         }
       });
       if (unreadable.length > 0) await setAside(unreadable);

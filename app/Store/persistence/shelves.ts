@@ -8,9 +8,9 @@ import type { Instant, Month } from '@Types/time';
 import { monthOf } from '@Utils/days';
 
 /** Families of shelves whose names the catalog lists. */
-export type Family = 'month' | 'open' | 'time' | 'deleted' | 'sent';
+const LISTED_FAMILIES = ['month', 'open', 'time', 'deleted', 'sent'] as const;
 
-const LISTED_FAMILIES: readonly string[] = ['month', 'open', 'time', 'deleted', 'sent'];
+export type Family = (typeof LISTED_FAMILIES)[number];
 
 /** A session shorter than this stays within the month after the one it starts in. */
 const LONGEST_SHELVED_SESSION_MS = 20 * DAY_MS;
@@ -34,7 +34,8 @@ export const familyOf = (shelf: string): string => shelf.split(':', 1)[0] ?? she
 
 export const monthOfShelf = (shelf: string): Month => shelf.slice(-7) as Month;
 
-export const isListed = (shelf: string): boolean => LISTED_FAMILIES.includes(familyOf(shelf));
+export const isListed = (shelf: string): boolean =>
+  LISTED_FAMILIES.includes(familyOf(shelf) as Family);
 
 export const utcMonthAt = (instant: Instant): Month =>
   new Date(instant).toISOString().slice(0, 7) as Month;

@@ -7,8 +7,9 @@ import { makeBackup } from '@Services/backup/makeBackup';
 import { restoreBackup } from '@Services/backup/restoreBackup';
 import { deleteTask, editTask, setTaskDone } from '@Store/actions/tasks';
 
-import { bytesOf, createMemoryCloud, passOver, syncInTurn } from '../support/memoryCloud';
+import { createMemoryCloud, passOver, syncInTurn } from '../support/memoryCloud';
 import { createTestClock } from '../support/testDevice';
+import { pickedFile } from '../support/testFiles';
 import { addTask, openPlanner } from '../support/testPlanner';
 import { addManyTasks, contentsOf } from '../support/twoDevices';
 import { createRandom } from './random';
@@ -51,25 +52,22 @@ export const liveThreeYears = async ({ hoursPerTurn, tasksPerTurn }) => {
   return { tasks: tasks.length, mostFiles, megabytes: Number((bytes / 1e6).toFixed(1)) };
 };
 
-/** Takes a long history to a new device by sync and to another by backup. `step` wraps each stage. */
-export const moveHistory = async (taskCount, step) => {
+/** Takes a long history to a new device by sync and to another by backup. */
+export const moveHistory = async (taskCount) => {
   const cloud = createMemoryCloud();
   const source = await openPlanner();
   await addManyTasks(source, taskCount);
   const contents = await contentsOf(source);
 
   const synced = await openPlanner();
-  await step('Send to an empty folder', () => passOver(cloud, source));
-  await step('First sync of a new device', () => passOver(cloud, synced));
+  await passOver(cloud, source);
+  await passOver(cloud, synced);
   assert((await contentsOf(synced)) === contents, 'The synced device differs');
-  await step('Idle pass', () => passOver(cloud, synced));
-  await addTask(synced, 'One more');
-  await step('Pass with one change', () => passOver(cloud, synced));
 
   const restored = await openPlanner();
-  const bytes = bytesOf((await step('Make a backup', () => makeBackup(source)))[0].parts.join(''));
-  const file = { size: bytes.length, bytes: async () => bytes };
-  const preview = await step('Inspect it', () => inspectBackup(restored, file));
-  await step('Restore it', () => restoreBackup(restored, preview));
+  const [{ name, parts }] = await makeBackup(source);
+  const file = pickedFile(name, parts.join(''));
+  const preview = await inspectBackup(restored, file);
+  await restoreBackup(restored, preview);
   assert((await contentsOf(restored)) === contents, 'The restored device differs');
 };

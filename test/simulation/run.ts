@@ -1,6 +1,4 @@
 // npm run simulate -- [--histories 10000] [--from 1], or npm run simulate -- --long-use
-import { monitorEventLoopDelay } from 'node:perf_hooks';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
 import { runHistory } from './history';
@@ -27,21 +25,8 @@ const runHistories = async (histories, first) => {
 };
 
 const runLongUse = async () => {
-  const timings = {};
-  await moveHistory(50_000, async (name, work) => {
-    const delays = monitorEventLoopDelay({ resolution: 1 });
-    delays.enable();
-    await sleep(3);
-    const start = performance.now();
-    const result = await work();
-    const ms = Math.round(performance.now() - start);
-    await sleep(3);
-    delays.disable();
-    timings[name] = { ms, 'longest pause, ms': Math.round(delays.max / 1e6) };
-    return result;
-  });
-  console.log('With 50,000 tasks:');
-  console.table(timings);
+  await moveHistory(50_000);
+  console.log('50,000 tasks arrive whole by sync and by backup.');
   console.log('Three years of three devices:');
   console.table(await liveThreeYears({ hoursPerTurn: 8, tasksPerTurn: 5 }));
 };

@@ -4,9 +4,6 @@ import { passSetupFor } from '@Services/sync/passSetup';
 import { runPass } from '@Sync/pass';
 import { memoizeByObject } from '@Utils/memoize';
 
-export const bytesOf = (value) =>
-  new TextEncoder().encode(typeof value === 'string' ? value : JSON.stringify(value));
-
 export const changeFileOf = (records, header = {}) => ({
   version: 1,
   deviceId: randomUUID(),

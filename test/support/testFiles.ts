@@ -1,3 +1,6 @@
+export const bytesOf = (value) =>
+  new TextEncoder().encode(typeof value === 'string' ? value : JSON.stringify(value));
+
 /** `content` is text or bytes. */
 export const pickedFile = (name, content) => {
   const bytes = Buffer.from(content);

@@ -1,7 +1,5 @@
 import { CloudError } from '@Utils/cloudError';
 
-export const bytesOf = (text) => new TextEncoder().encode(text);
-
 export const textIn = async (folder, name) => {
   const bytes = await folder.read(name);
   return bytes && new TextDecoder().decode(bytes);

@@ -11,7 +11,8 @@ import { arrival, commitEach } from '@Store/edits';
 import { MAX_FILE_BYTES } from '@Sync/changeFile';
 
 import { longHistory } from '../../../dev/samples/longHistory';
-import { bytesOf, changeFileOf } from '../../support/memoryCloud';
+import { changeFileOf } from '../../support/memoryCloud';
+import { bytesOf } from '../../support/testFiles';
 import {
   addRoutine,
   addTask,

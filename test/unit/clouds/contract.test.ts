@@ -9,8 +9,9 @@ import { createICloudAccess } from '../../../platform/phone/iCloud';
 import { chosenInMemory, createDirectoryDouble } from '../../support/clouds/directoryDouble';
 import { NO_REPLY, startDriveServer } from '../../support/clouds/driveServer';
 import { resetContainer } from '../../support/clouds/iCloudDouble';
-import { bytesOf, faultOf, textIn } from '../../support/clouds/outcomes';
+import { faultOf, textIn } from '../../support/clouds/outcomes';
 import { startStandInServer } from '../../support/clouds/standInServer';
+import { bytesOf } from '../../support/testFiles';
 
 const drive = async () => {
   const server = await startDriveServer();

@@ -3,7 +3,8 @@ import 'fake-indexeddb/auto';
 import { createDirectoryAccess } from '../../../platform/browser/directory/access';
 import { createDirectoryChoice } from '../../../platform/browser/directory/choice';
 import { chosenInMemory, createDirectoryDouble } from '../../support/clouds/directoryDouble';
-import { bytesOf, faultOf, textIn } from '../../support/clouds/outcomes';
+import { faultOf, textIn } from '../../support/clouds/outcomes';
+import { bytesOf } from '../../support/testFiles';
 
 // An open channel would keep Node running after the tests.
 const channels = [];

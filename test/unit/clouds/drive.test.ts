@@ -1,7 +1,8 @@
 import { createDriveAccess } from '../../../platform/drive/access';
 import { driveError, NO_REPLY, startDriveServer } from '../../support/clouds/driveServer';
 import { serveOnLoopback } from '../../support/clouds/loopback';
-import { bytesOf, faultOf, textIn } from '../../support/clouds/outcomes';
+import { faultOf, textIn } from '../../support/clouds/outcomes';
+import { bytesOf } from '../../support/testFiles';
 
 const LARGE = bytesOf('0123456'.repeat(800_000));
 

@@ -2,7 +2,8 @@ import '../../support/clouds/iCloudModules';
 
 import { createICloudAccess } from '../../../platform/phone/iCloud';
 import { container, resetContainer } from '../../support/clouds/iCloudDouble';
-import { bytesOf, faultOf, textIn } from '../../support/clouds/outcomes';
+import { faultOf, textIn } from '../../support/clouds/outcomes';
+import { bytesOf } from '../../support/testFiles';
 
 describe.each([
   ['stubs', true],

@@ -8,8 +8,9 @@ import { isFromDevApp } from '../../../dev/cloud/isFromDevApp';
 import { setCloudSwitches } from '../../../dev/cloud/switches';
 import { createStandInClouds } from '../../../dev/standIns/clouds';
 import { announceStorage } from '../../support/clouds/announceStorage';
-import { bytesOf, faultOf, textIn } from '../../support/clouds/outcomes';
+import { faultOf, textIn } from '../../support/clouds/outcomes';
 import { startStandInServer } from '../../support/clouds/standInServer';
+import { bytesOf } from '../../support/testFiles';
 
 const open = (device, account = 'shared') => createStandInClouds({ device, account })[0];
 

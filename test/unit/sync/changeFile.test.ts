@@ -10,8 +10,9 @@ import { LAST_INSTANT } from '@Sync/record';
 import { isValidRecord } from '@Sync/recordSchema';
 import { stamped } from '@Sync/stamping';
 
-import { bytesOf, changeFileOf, passOver, waitingFor } from '../../support/memoryCloud';
+import { changeFileOf, passOver, waitingFor } from '../../support/memoryCloud';
 import { seeded } from '../../support/seeded';
+import { bytesOf } from '../../support/testFiles';
 import { relaunch, taskById, TODAY } from '../../support/testPlanner';
 import { twoDevices } from '../../support/twoDevices';
 

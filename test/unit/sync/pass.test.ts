@@ -3,7 +3,6 @@ import { editTask, setTaskDone } from '@Store/actions/tasks';
 import { CloudError } from '@Utils/cloudError';
 
 import {
-  bytesOf,
   changeFileOf,
   createMemoryCloud,
   passOver,
@@ -11,6 +10,7 @@ import {
   waitingFor,
 } from '../../support/memoryCloud';
 import { createMemoryMmkv } from '../../support/memoryMmkv';
+import { bytesOf } from '../../support/testFiles';
 import {
   addTask,
   openPlanner,

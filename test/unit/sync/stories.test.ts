@@ -13,8 +13,9 @@ import {
 } from '@Store/actions/tasks';
 import { startTimer, stopTimer } from '@Store/actions/timer';
 
-import { bytesOf, changeFileOf } from '../../support/memoryCloud';
+import { changeFileOf } from '../../support/memoryCloud';
 import { createTestClock } from '../../support/testDevice';
+import { bytesOf } from '../../support/testFiles';
 import {
   addRoutine,
   addTask,

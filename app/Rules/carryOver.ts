@@ -10,8 +10,8 @@ export interface CarryOver {
 }
 
 /**
- * Takes every unfinished task dated up to `through` (today at the latest) to the day after the
- * latest of them, and never to a day before today.
+ * Gathers what is unfinished as far as `through`, leaving days to come alone. It all goes to today,
+ * or to tomorrow if one of the tasks is today's.
  */
 export const planCarryOver = (candidates: readonly Task[], through: Day, today: Day): CarryOver => {
   const last = through < today ? through : today;

@@ -66,7 +66,7 @@ export const lasting = (
 export const inStartOrder = (a: TimerSession, b: TimerSession): number =>
   a.startedAt - b.startedAt || compare(a.id, b.id);
 
-/** Of several running timers the latest started runs; each other ends where the next starts. */
+/** Devices that are apart may each start a timer. Every start then stops the one before it. */
 export const settleRunning = (unended: readonly TimerSession[]): TimerSession[] =>
   [...unended].sort(inStartOrder).map((session, index, sessions) => {
     const end = sessions[index + 1]?.startedAt;

@@ -29,7 +29,7 @@ export type ChangeCause = 'records' | 'settings' | 'clock' | 'otherWindow';
 
 export interface Planner {
   device: Device;
-  /** Made anew at each launch, so that a phone restored from another's backup never shares it. */
+  /** Lasts for one launch. A stored id would be copied along with the phone's data. */
   deviceId: string;
   store: StoreApi<PlannerState>;
   repository: Repository;

@@ -1,4 +1,4 @@
-/** A calendar day, `YYYY-MM-DD`, that no time zone shifts. Days compare as strings. */
+/** `YYYY-MM-DD`, the same in every time zone. Days compare as strings. */
 export type Day = `${number}-${number}-${number}`;
 
 /** `YYYY-MM`. */

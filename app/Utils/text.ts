@@ -1,9 +1,9 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-/** Counts what a person sees as one character: a family emoji is one. */
+/** In graphemes, so an emoji or an accented letter counts once, however it is encoded. */
 export const lengthOf = (text: string): number => [...splitGraphemes(text)].length;
 
-/** The first `limit` characters as a person counts them, and the rest. */
+/** The first `limit` graphemes, and the rest. */
 export const splitAtLength = (text: string, limit: number): [kept: string, rest: string] => {
   if (text.length <= limit) return [text, ''];
   let end = 0;

@@ -116,7 +116,7 @@ it('holds one notification after five rounds of editing, syncing and relaunching
   }
 });
 
-it('stays silent at 18:00 for a task ticked in the widget at 17:00', async () => {
+it('does not ring once the widget has ticked the task', async () => {
   const planner = await openPlanner();
   const { clock } = planner.device;
   const task = await addTask(planner, 'Read', AT_SIX);
@@ -147,7 +147,7 @@ it('leaves a late alarm to ring, but schedules no time that has passed', async (
   expect(await reconciled(planner)).toEqual(['01-08T18:00 Read']);
 });
 
-describe('a 15:00 reminder set in Seoul', () => {
+describe('a reminder that travels from Seoul', () => {
   const openedInLondon = async (hoursLater) => {
     setTimeZone('Asia/Seoul');
     const planner = await openPlanner();

@@ -2,7 +2,7 @@ import { fitsLength, lengthOf, splitAtLength } from '@Utils/text';
 
 const FAMILY = '👨‍👩‍👧‍👦';
 
-it('counts and cuts what a person sees as one character', () => {
+it('counts and cuts by graphemes', () => {
   expect(lengthOf(`${FAMILY}e\u0301한`)).toBe(3);
   expect(fitsLength(FAMILY.repeat(30), 30)).toBe(true);
   expect(fitsLength(FAMILY.repeat(31), 30)).toBe(false);

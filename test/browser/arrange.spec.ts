@@ -1,4 +1,5 @@
 import { addGoal, addRoutine, addTask } from '../support/testPlanner';
+import { holdBack } from './support/browser';
 import {
   button,
   checkbox,
@@ -30,11 +31,7 @@ const untilArrangeable = async (page, title) => {
 
 for (const [width, viewport] of Object.entries({ phone: PHONE, desktop: DESKTOP })) {
   test(`dragging and the task's menu at ${width} width`, async ({ page }) => {
-    let letPartsIn;
-    const areLetIn = new Promise((resolve) => (letPartsIn = resolve));
-    await page.route('**/{list,gesture}Parts-*.js', (route) =>
-      areLetIn.then(() => route.continue()),
-    );
+    const letPartsIn = await holdBack(page, '**/{list,gesture}Parts-*.js');
     await page.setViewportSize(viewport);
     await openApp(page, '/', async (planner) => {
       await addRoutine(planner, 'R');

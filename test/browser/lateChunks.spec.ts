@@ -1,4 +1,5 @@
 import { addTask } from '../support/testPlanner';
+import { expectBadge, holdBack, watchBadge } from './support/browser';
 import {
   button,
   checkbox,
@@ -12,9 +13,7 @@ import {
 } from './support/fixtures';
 
 test('a tap is not lost when the swipes arrive in the middle of it', async ({ page }) => {
-  let letIn;
-  const isLetIn = new Promise((resolve) => (letIn = resolve));
-  await page.route('**/gestureParts-*.js', (route) => isLetIn.then(() => route.continue()));
+  const letIn = await holdBack(page, '**/gestureParts-*.js');
   await openApp(page, '/inbox', (planner) => addTask(planner, 'Read', { date: null }));
   await checkbox(page, 'Read').hover();
   await page.mouse.down();
@@ -30,9 +29,7 @@ test('chunks that cannot be fetched cost no screen and no text, and come when th
   page,
   consoleErrors,
 }) => {
-  await page.addInitScript(() => {
-    navigator.setAppBadge = async (count) => void (window.badge = count);
-  });
+  await watchBadge(page);
   await page.route(/(gestureParts|listParts|ToastBanner|startServices|Inbox)-/, (route) =>
     route.abort(),
   );
@@ -53,6 +50,6 @@ test('chunks that cannot be fetched cost no screen and no text, and come when th
   await page.unrouteAll();
   await page.clock.fastForward(3000);
   await expect(text(page, 'Inbox is empty')).toBeVisible();
-  await expect.poll(() => page.evaluate('window.badge')).toBe(2);
+  await expectBadge(page, 2);
   expect(consoleErrors.splice(0).filter((error) => !error.includes('ERR_FAILED'))).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import { addGoal, addTask } from '../support/testPlanner';
+import { enterWhileComposing, holdBack } from './support/browser';
 import {
   button,
   checkbox,
@@ -19,10 +20,8 @@ for (const [width, viewport, other] of [
   ['phone', PHONE, DESKTOP],
   ['desktop', DESKTOP, PHONE],
 ]) {
-  test(`quick add at ${width} width`, async ({ page, context }) => {
-    let letParserIn;
-    const isLetIn = new Promise((resolve) => (letParserIn = resolve));
-    await page.route('**/dateParsers-*.js', (route) => isLetIn.then(() => route.continue()));
+  test(`quick add at ${width} width`, async ({ page }) => {
+    const letParserIn = await holdBack(page, '**/dateParsers-*.js');
     await page.setViewportSize(viewport);
     await openApp(page, '/calendar', async (planner) => {
       await addTask(planner, 'Read');
@@ -59,19 +58,9 @@ for (const [width, viewport, other] of [
     await page.keyboard.press('Enter');
     await expect(checkbox(page, 'Watch Freaky Friday')).toBeVisible();
 
-    const devTools = await context.newCDPSession(page);
-    await devTools.send('Input.imeSetComposition', {
-      text: '수학',
-      selectionStart: 2,
-      selectionEnd: 2,
-    });
-    await devTools.send('Input.dispatchKeyEvent', {
-      type: 'rawKeyDown',
-      key: 'Enter',
-      windowsVirtualKeyCode: 229,
-    });
+    const finishComposing = await enterWhileComposing(page, '수학');
     await expect(line).toHaveValue('수학');
-    await devTools.send('Input.insertText', { text: '수학' });
+    await finishComposing('수학');
     await page.keyboard.press('Enter');
     await expect(checkbox(page, '수학')).toHaveCount(1);
     await expect(line).toBeInViewport({ ratio: 1 });

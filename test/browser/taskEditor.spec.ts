@@ -1,4 +1,5 @@
 import { addGoal, addTask } from '../support/testPlanner';
+import { enterWhileComposing } from './support/browser';
 import {
   button,
   checkbox,
@@ -37,24 +38,11 @@ test('errors stand beside their fields, and lengths count what a person sees', a
   await expect(text(page, 'Added to Sat 9 Jan')).toBeVisible();
 });
 
-test('Enter during composition saves nothing, and a double tap saves once', async ({
-  page,
-  context,
-}) => {
+test('Enter during composition saves nothing, and a double tap saves once', async ({ page }) => {
   await openApp(page, '/edit/task', addGoal);
   await field(page, 'Title').focus();
-  const keyboard = await context.newCDPSession(page);
-  await keyboard.send('Input.imeSetComposition', {
-    text: '수학',
-    selectionStart: 2,
-    selectionEnd: 2,
-  });
-  await keyboard.send('Input.dispatchKeyEvent', {
-    type: 'rawKeyDown',
-    key: 'Enter',
-    windowsVirtualKeyCode: 229,
-  });
-  await keyboard.send('Input.insertText', { text: '수학 숙제' });
+  const finishComposing = await enterWhileComposing(page, '수학');
+  await finishComposing('수학 숙제');
   await page.keyboard.press('Enter');
   await expect(page.getByRole('checkbox')).toHaveAccessibleName('수학 숙제');
 

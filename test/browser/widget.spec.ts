@@ -1,6 +1,7 @@
 import { createDDay } from '@Store/actions/dDays';
 
 import { addTask } from '../support/testPlanner';
+import { expectBadge, watchBadge } from './support/browser';
 import { button, checkbox, expect, heading, openApp, test, text } from './support/fixtures';
 
 const planTwoDays = async (planner) => {
@@ -10,13 +11,9 @@ const planTwoDays = async (planner) => {
 };
 
 test('the compact window and the badge follow the app', async ({ page, context }) => {
-  // A page can set its badge but not read it.
-  await page.addInitScript(() => {
-    navigator.setAppBadge = async (count) => void (window.badge = count);
-  });
-  const expectBadge = (count) => expect.poll(() => page.evaluate('window.badge')).toBe(count);
+  await watchBadge(page);
   await openApp(page, '/', planTwoDays);
-  await expectBadge(3);
+  await expectBadge(page, 3);
 
   await button(page, 'Settings').click();
   const [widget] = await Promise.all([page.waitForEvent('popup'), button(page, /^Widget/).click()]);
@@ -30,13 +27,13 @@ test('the compact window and the badge follow the app', async ({ page, context }
   await checkbox(widget, 'Read').dblclick();
   await expect(checkbox(widget)).toHaveCount(2);
   await expect(checkbox(page, 'Read')).toBeChecked();
-  await expectBadge(2);
+  await expectBadge(page, 2);
   await button(widget, 'Undo').click();
   await expect(checkbox(page, 'Read')).not.toBeChecked();
 
   for (const title of ['Read', 'Write', 'Run']) await checkbox(page, title).click();
   await expect(text(widget, 'All done')).toBeVisible();
-  await expectBadge(0);
+  await expectBadge(page, 0);
 });
 
 test('the compact window opens by its address, turns the day and opens the app', async ({

@@ -112,6 +112,8 @@ test.describe('by touch', () => {
     await slide('C', -90, { isHeld: true });
     await touch('touchEnd');
     await expectOrder(page, /^CABD/);
+    // The row is put down only after the new order is stored.
+    await expect(page.getByTestId('lifted-row')).toHaveCount(0);
     expect(await topOf('C')).toBe(firstPlace);
 
     await slide('A', 0, { isHeld: true });

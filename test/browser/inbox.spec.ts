@@ -32,7 +32,8 @@ test('a swipe sets a date or deletes, and never opens the task', async ({ page }
     await addTask(planner, 'Plan', { date: null });
     await addTask(planner, 'Drop', { date: null });
   });
-  await page.waitForLoadState('networkidle');
+  // The swipes arrive after the rows, along with the actions that they uncover.
+  await expect(page.getByText('Set date')).toHaveCount(2);
   await drag(page, button(page, 'Drop Study'), { x: -150 });
   await expect(checkbox(page, 'Drop')).toHaveCount(0);
   await button(page, 'Undo').click();

@@ -17,9 +17,11 @@ test('a tap is not lost when the swipes arrive in the middle of it', async ({ pa
   await openApp(page, '/inbox', (planner) => addTask(planner, 'Read', { date: null }));
   await checkbox(page, 'Read').hover();
   await page.mouse.down();
+  const script = page.locator('script[src*=gestureParts]');
+  await expect(script).toHaveCount(1);
   letIn();
   // A chunk's script is removed once it has run.
-  await expect(page.locator('script[src*=gestureParts]')).toHaveCount(0);
+  await expect(script).toHaveCount(0);
   await page.clock.runFor(200);
   await page.mouse.up();
   await expect(checkbox(page, 'Read')).toBeChecked();

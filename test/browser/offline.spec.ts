@@ -12,6 +12,8 @@ const untilInstalled = (page) => page.waitForFunction(() => navigator.serviceWor
 test('the app is installable, and reloads offline with its records', async ({ page, context }) => {
   await openApp(page, '/', (planner) => addTask(planner, 'Read'));
   await checkbox(page, 'Read').check();
+  // The box answers at once, and the ring when the tick is stored.
+  await expect(button(page, 'Friday, 8 January; Study, 1 of 1 done')).toBeVisible();
   await untilInstalled(page);
   const { installabilityErrors } = await (
     await context.newCDPSession(page)

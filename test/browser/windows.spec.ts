@@ -32,7 +32,9 @@ test('two windows share one connection and send a change once', async ({ page, c
   await checkbox(page, 'Read').check();
   const filesWithTick = async () =>
     Object.values(await filesInFolder(page)).filter((file) => file.includes('"done":true'));
-  await expect.poll(filesWithTick).toHaveLength(1);
+  await expect(async () => expect(await filesWithTick()).toHaveLength(1)).toPass({
+    timeout: 10_000,
+  });
   await button(other, 'Sync now').click();
   await expect(text(other, 'Synced folder · No changes waiting')).toBeVisible();
   await button(page, 'Settings').click();

@@ -48,7 +48,9 @@ export const openApp = async (page, path = '/', prepare) => {
     await plantRows(page, rowsOf(planner));
   }
   await page.goto(path);
-  await page.waitForFunction(() => !document.getElementById('splash'), null, { timeout: 30_000 });
+  // A font that came later would move what a test has measured.
+  const isOpen = () => !document.getElementById('splash') && document.fonts.status === 'loaded';
+  await page.waitForFunction(isOpen, null, { timeout: 30_000 });
   return prepared;
 };
 

@@ -5,6 +5,7 @@ export const answerFolderPicker = (context) =>
       (await navigator.storage.getDirectory()).getDirectoryHandle('cloud', { create: true });
   });
 
+/** Throws if a file changes while it is read, which `toPass` tries again and `expect.poll` does not. */
 export const filesInFolder = (page) =>
   page.evaluate(async () => {
     const files = {};

@@ -26,6 +26,17 @@ export const prepareTour = async (planner) => {
   ];
 };
 
+/** A long day is drawn a few rows at a time, with up to two frames between. */
+const untilDrawnInFull = async () => {
+  const rows = () => document.querySelectorAll('[role=checkbox]').length;
+  let stillFrames = 0;
+  while (stillFrames < 3) {
+    const before = rows();
+    await new Promise((resolve) => requestAnimationFrame(resolve));
+    stillFrames = rows() === before ? stillFrames + 1 : 0;
+  }
+};
+
 /** Goes to an address as the back button would, which is much quicker than a reload. */
 export const visit = async (page, address) => {
   await page.evaluate(async (path) => {
@@ -42,4 +53,5 @@ export const visit = async (page, address) => {
       shown('[aria-busy=true], [aria-label=Loading]').length === 0
     );
   });
+  await page.evaluate(untilDrawnInFull);
 };

@@ -11,7 +11,3 @@ export const CAN_BE_WIDE =
   Platform.OS === 'web' || Math.min(screen.width, screen.height) >= SMALLEST_TABLET;
 
 export const useIsWide = (): boolean => useWindowDimensions().width >= SIZE.wideFrom && CAN_BE_WIDE;
-
-/** The width of the detail pane, and of the side column whose place it takes. */
-export const usePaneWidth = (): number =>
-  Math.round(Math.min(440, Math.max(320, useWindowDimensions().width * 0.28)));

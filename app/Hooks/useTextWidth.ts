@@ -1,6 +1,6 @@
 import { type DimensionValue, Platform, useWindowDimensions } from 'react-native';
 
-import { MAX_TEXT_SCALE } from '@Components/basics/AppText';
+import { MAX_TEXT_SCALE } from '@Constants/typography';
 
 /** A width that grows with the user's text size, so that a row wraps before its words break. */
 export const useTextWidth = (points: number): DimensionValue => {

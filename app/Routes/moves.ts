@@ -21,7 +21,7 @@ export const goToToday = (): void =>
 export const goToPage = (name: (typeof SIDEBAR_PAGES)[number]['name']): void =>
   navigationRef.dispatch(showPage(name));
 
-export interface ListOnShow {
+interface ListOnShow {
   name: string;
   key?: string;
   params?: { day?: Day; month?: Month; goalId?: string };

@@ -2,11 +2,10 @@ import type { FC, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { SIZE } from '@Constants/theme';
+import { MAX_TEXT_SCALE, TYPE } from '@Constants/typography';
 import { useTheme } from '@Contexts/ThemeProvider';
 import { useTone } from '@Contexts/ToneProvider';
 import { themedStyles } from '@Hooks/themedStyles';
-
-import { MAX_TEXT_SCALE, TYPE } from '../basics/AppText';
 
 interface BareInputProps extends TextInputProps {
   ref: Ref<TextInput>;

@@ -2,12 +2,12 @@ import type { FC, ReactNode } from 'react';
 
 import { COMMON, FORMS } from '@Constants/strings/common';
 import type { EditorControls } from '@Hooks/useEditor';
-import { useEnterToSave } from '@Hooks/useEnterToSave';
 import type { GoalColor } from '@Types/entities';
 
 import Button from '../basics/Button';
 import StackScreen from '../layout/StackScreen';
 import Confirmation from '../overlays/Confirmation';
+import { useEnterToSave } from './useEnterToSave';
 
 interface EditorScreenProps {
   title: string;

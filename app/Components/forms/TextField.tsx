@@ -7,10 +7,10 @@ import {
 } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
 
+import { MAX_TEXT_SCALE, TYPE } from '@Constants/typography';
 import { useTheme } from '@Contexts/ThemeProvider';
 import { useTone } from '@Contexts/ToneProvider';
 
-import { MAX_TEXT_SCALE, TYPE } from '../basics/AppText';
 import Field from './Field';
 import { useFieldStyles } from './fieldStyles';
 

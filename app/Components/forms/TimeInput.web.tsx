@@ -1,11 +1,11 @@
 import type { CSSProperties, FC } from 'react';
 import { View } from 'react-native';
 
+import { typeStyle } from '@Constants/typography';
 import { useTheme } from '@Contexts/ThemeProvider';
 import { useTone } from '@Contexts/ToneProvider';
 import { isTimeOfDay } from '@Utils/wallClock';
 
-import { typeStyle } from '../basics/AppText';
 import Icon from '../basics/Icon';
 import { useFieldStyles } from './fieldStyles';
 import type { TimeInputProps } from './TimeInput';

@@ -7,7 +7,8 @@ import { SCREEN_NAMES } from '@Constants/strings/common';
 import { SIZE } from '@Constants/theme';
 import { useIsPaneOpen } from '@Contexts/PaneContext';
 import { themedStyles } from '@Hooks/themedStyles';
-import { useIsWide, usePaneWidth } from '@Hooks/useIsWide';
+import { useIsWide } from '@Hooks/useIsWide';
+import { usePaneWidth } from '@Hooks/usePaneWidth';
 
 import AppText from '../basics/AppText';
 import IconButton from '../basics/IconButton';

@@ -3,7 +3,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZE } from '@Constants/theme';
 import { useIsPaneOpen } from '@Contexts/PaneContext';
-import { useIsWide, usePaneWidth } from '@Hooks/useIsWide';
+import { useIsWide } from '@Hooks/useIsWide';
+import { usePaneWidth } from '@Hooks/usePaneWidth';
 
 import { useColumn } from './useColumn';
 

@@ -11,7 +11,7 @@ import { fullDayName } from '@Utils/dayNames';
 import Touchable from '../basics/Touchable';
 import DayNumber, { chosenDayProps } from '../pickers/DayNumber';
 import DayRings from './DayRings';
-import { ringName } from './ringNames';
+import { ringName } from './ringName';
 
 interface DayCellProps {
   day: Day;

@@ -3,12 +3,13 @@ import { View } from 'react-native';
 
 import { RINGS_PER_DATE } from '@Constants/limits';
 import { RADIUS } from '@Constants/theme';
+import { typeStyle } from '@Constants/typography';
 import { useTheme } from '@Contexts/ThemeProvider';
 import { themedStyles } from '@Hooks/themedStyles';
 import type { Ring } from '@Types/entities';
 
-import AppText, { typeStyle } from '../basics/AppText';
-import { ringName } from './ringNames';
+import AppText from '../basics/AppText';
+import { ringName } from './ringName';
 import RingStack from './RingStack';
 
 interface DayRingsProps {

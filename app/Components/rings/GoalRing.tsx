@@ -8,7 +8,7 @@ import { isClosed } from '@Rules/rings';
 import type { Ring } from '@Types/entities';
 
 import { HAS_NATIVE_DRIVER } from '../basics/FadeIn';
-import { ringName } from './ringNames';
+import { ringName } from './ringName';
 import RingStack from './RingStack';
 
 const RIPPLE = { toValue: 1, delay: 200, duration: 520, useNativeDriver: HAS_NATIVE_DRIVER };

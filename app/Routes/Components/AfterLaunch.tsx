@@ -8,7 +8,6 @@ import { addMonths, monthOf } from '@Utils/days';
 import { keepTrying } from '@Utils/keepTrying';
 import { breathe } from '@Utils/pacing';
 
-import { useReminderTaps } from '../hooks/useReminderTaps';
 import { navigationRef, startNewTask } from '../moves';
 import { SCREENS } from '../screens';
 import { TAB_SCREENS } from '../Tabs';
@@ -45,7 +44,7 @@ const openTask = (taskId: string): void => navigationRef.navigate('TaskDetail', 
 /** All that can wait until the first screen is on show. */
 const AfterLaunch: FC = () => {
   const planner = usePlanner();
-  useReminderTaps(openTask);
+  useEffect(() => planner.device.notifier.onTap(openTask), [planner]);
   useEffect(() => planner.device.shell.hideSplash(), [planner]);
   useEffect(() => planner.device.shell.onNewTaskShortcut?.(startNewTask), [planner]);
 

@@ -1,11 +1,12 @@
 import type { FC, KeyboardEvent } from 'react';
 import { Platform } from 'react-native';
 
-import AppText, { crampedText } from '@Components/basics/AppText';
+import AppText from '@Components/basics/AppText';
 import Icon from '@Components/basics/Icon';
 import Touchable from '@Components/basics/Touchable';
 import type { SIDEBAR_PAGES, TABS } from '@Constants/destinations';
 import { FIXED_COLORS } from '@Constants/theme';
+import { crampedText } from '@Constants/typography';
 import { useTheme } from '@Contexts/ThemeProvider';
 
 import { useRouteStyles } from '../styles';

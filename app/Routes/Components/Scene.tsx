@@ -6,7 +6,7 @@ import { LAYOUT } from '@Components/basics/layoutStyles';
 import { useDialogStyles } from '@Components/overlays/DialogCard';
 import Scrim from '@Components/overlays/Scrim';
 import { type Frame, FrameContext } from '@Contexts/PaneContext';
-import { usePaneWidth } from '@Hooks/useIsWide';
+import { usePaneWidth } from '@Hooks/usePaneWidth';
 import { useReturnFocus } from '@Hooks/useReturnFocus';
 
 import { navigationRef } from '../moves';

@@ -14,7 +14,6 @@ import { SCREEN_NAMES } from '@Constants/strings/common';
 import { useDayOnShow } from '@Hooks/useDayOnShow';
 import { useGradualCount } from '@Hooks/useGradualCount';
 import { useIsWide } from '@Hooks/useIsWide';
-import { useNeighbouringMonths } from '@Hooks/useNeighbouringMonths';
 import { useToday } from '@Hooks/useToday';
 import type { TabProps } from '@Types/navigation';
 import type { Month } from '@Types/time';
@@ -22,6 +21,7 @@ import { fullDayName } from '@Utils/dayNames';
 import { addMonths, monthOf, openingDayOf } from '@Utils/days';
 
 import SuperCalendar from './Components/SuperCalendar';
+import { useNeighbouringMonths } from './hooks/useNeighbouringMonths';
 import { useCalendarStyles } from './styles';
 
 const VIEWS = [

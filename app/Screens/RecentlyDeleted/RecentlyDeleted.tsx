@@ -16,7 +16,7 @@ import { keyOf } from '@Sync/record';
 
 import DeletionRow from './Components/DeletionRow';
 import { useDeletions } from './hooks/useDeletions';
-import { DELETED_STYLES } from './styles';
+import { styles } from './styles';
 
 const renderDeletion: ListRenderItem<Deletion> = ({ item }) => <DeletionRow deletion={item} />;
 
@@ -35,10 +35,10 @@ const RecentlyDeleted: FC = () => {
           keyExtractor={({ record }) => keyOf(record)}
           renderItem={renderDeletion}
           windowSize={5}
-          contentContainerStyle={[column, DELETED_STYLES.list]}
+          contentContainerStyle={[column, styles.list]}
           ListHeaderComponent={
             deletions?.length ? (
-              <AppText variant="caption" quiet centered style={DELETED_STYLES.note}>
+              <AppText variant="caption" quiet centered style={styles.note}>
                 {DELETED.keptLine}
               </AppText>
             ) : null

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { SIZE } from '@Constants/theme';
 
-export const DELETED_STYLES = StyleSheet.create({
+export const styles = StyleSheet.create({
   list: { flexGrow: 1, paddingBottom: SIZE.gap },
   note: { paddingBottom: 12 },
   row: {

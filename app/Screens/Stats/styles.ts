@@ -1,7 +1,7 @@
 import { type DimensionValue, PixelRatio, Platform, StyleSheet } from 'react-native';
 
-import { MAX_TEXT_SCALE } from '@Components/basics/AppText';
 import { RADIUS, SIZE } from '@Constants/theme';
+import { MAX_TEXT_SCALE } from '@Constants/typography';
 
 export const CARD_PADDING = 12;
 export const COLUMN_GAP = 12;

@@ -2,10 +2,11 @@ import type { FC } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import AppText, { crampedText } from '@Components/basics/AppText';
+import AppText from '@Components/basics/AppText';
 import { LAYOUT } from '@Components/basics/layoutStyles';
 import Loading from '@Components/basics/Loading';
 import NoGoalsYet from '@Components/layout/NoGoalsYet';
+import { crampedText } from '@Constants/typography';
 import { usePlannerState } from '@Hooks/usePlannerState';
 import { useToday } from '@Hooks/useToday';
 import { useView } from '@Hooks/useView';

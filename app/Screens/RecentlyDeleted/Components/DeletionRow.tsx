@@ -18,7 +18,7 @@ import { type Deletion, restoreRecords } from '@Store/actions/deleted';
 import type { EntityName } from '@Types/entities';
 
 import { describeDeletion } from '../describeDeletion';
-import { DELETED_STYLES } from '../styles';
+import { styles } from '../styles';
 
 const DeletionRow = memo(function DeletionRow({ deletion }: { deletion: Deletion }) {
   const planner = usePlanner();
@@ -42,9 +42,9 @@ const DeletionRow = memo(function DeletionRow({ deletion }: { deletion: Deletion
   if (restored === deletion) return null;
 
   return (
-    <Card style={DELETED_STYLES.row}>
+    <Card style={styles.row}>
       <Icon name={icon} size={22} color={(color ? theme.goals[color] : theme.accent).text} />
-      <View style={DELETED_STYLES.words}>
+      <View style={styles.words}>
         <AppText>{name}</AppText>
         <AppText variant="caption" quiet>
           {[KIND_NAMES[record.entity as EntityName], timedTask, ...details]

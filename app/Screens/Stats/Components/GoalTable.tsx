@@ -55,7 +55,7 @@ const Cells: FC<CellsProps> = ({ figures, isHeading, children }) => (
   </View>
 );
 
-const GoalRow: FC<{ row: GoalFigures; year: string }> = ({ row, year }) => {
+const GoalLine: FC<{ row: GoalFigures; year: string }> = ({ row, year }) => {
   const { goal, done, total, rate, seconds } = row;
   const navigation = useNavigation();
   const theme = useTheme();
@@ -99,7 +99,7 @@ const GoalTable: FC<{ stats: MonthStats }> = ({ stats: { goals, month } }) =>
         <View style={styles.chevronPlace} />
       </View>
       {goals.map((row) => (
-        <GoalRow key={row.goal.id} row={row} year={month.slice(0, 4)} />
+        <GoalLine key={row.goal.id} row={row} year={month.slice(0, 4)} />
       ))}
       <AppText variant="caption" quiet style={styles.hint}>
         {STATS.chooseGoal}

@@ -1,9 +1,10 @@
 import { type FC, Fragment } from 'react';
 import { Text, View } from 'react-native';
 
-import AppText, { typeStyle } from '@Components/basics/AppText';
+import AppText from '@Components/basics/AppText';
 import { RollingDigits, StillDigits } from '@Components/gestures/deferredGestures';
 import { TIMER } from '@Constants/strings/timer';
+import { typeStyle } from '@Constants/typography';
 import { useTheme } from '@Contexts/ThemeProvider';
 import { themedStyles } from '@Hooks/themedStyles';
 import { useElapsedSeconds } from '@Hooks/useElapsedSeconds';

@@ -22,7 +22,7 @@ export interface TaskStart {
 }
 
 /** `reminderAt` stays as the editor opened with it; the user edits `time`. */
-export interface TaskValues extends TaskInput {
+interface TaskValues extends TaskInput {
   time: TimeOfDay | null;
 }
 

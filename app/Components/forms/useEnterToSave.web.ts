@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
-import { isOverlayOpen } from '@Components/overlays/Overlay';
+import { isOverlayOpen } from '../overlays/Overlay';
 
 const HAS_ITS_OWN_ENTER = 'button, textarea, [role=radio][aria-checked=false]';
 

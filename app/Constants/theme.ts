@@ -44,7 +44,9 @@ export const FONTS = {
   bold: 'FamiljenGrotesk-SemiBold',
 } as const;
 
-export const RADIUS = { card: 15, field: 10, pill: 999 } as const;
+export const MAX_TEXT_SCALE = 2;
+
+export const RADIUS = { overlay: 20, card: 15, field: 10, pill: 999 } as const;
 
 export const SIZE = {
   /** The smallest thing a thumb is asked to hit. */

@@ -1,11 +1,12 @@
 import { type DimensionValue, Platform, useWindowDimensions } from 'react-native';
 
-import { MAX_TEXT_SCALE } from '@Constants/typography';
+import { MAX_TEXT_SCALE } from '@Constants/theme';
 
 /** A width that grows with the user's text size, so that a row wraps before its words break. */
-export const useTextWidth = (points: number): DimensionValue => {
-  const { fontScale } = useWindowDimensions();
-  return Platform.OS === 'web'
+export const textWidth = (points: number, fontScale: number): DimensionValue =>
+  Platform.OS === 'web'
     ? (`${points / 16}rem` as DimensionValue)
-    : points * Math.min(Math.max(fontScale, 1), MAX_TEXT_SCALE);
-};
+    : points * Math.min(fontScale, MAX_TEXT_SCALE);
+
+export const useTextWidth = (points: number): DimensionValue =>
+  textWidth(points, Math.max(useWindowDimensions().fontScale, 1));

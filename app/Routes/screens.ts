@@ -1,4 +1,4 @@
-import { type Deferred, deferred } from '@Components/basics/deferred';
+import { type Deferred, deferred, partsOf } from '@Components/basics/deferred';
 import NotLoadedScreen from '@Components/layout/NotLoadedScreen';
 import { SCREEN_NAMES } from '@Constants/strings/common';
 import type { Frame } from '@Contexts/PaneContext';
@@ -31,6 +31,8 @@ const entry = <Props extends object>(
   title: SCREEN_NAMES[title],
   component: deferredScreen(load),
 });
+
+const spreadsheetScreen = partsOf(() => import('./spreadsheetScreens'));
 
 /** Every screen that opens over the tabs. */
 export const SCREENS: { [Name in ScreenName]: ScreenEntry<ScreenProps<Name>> } = {
@@ -68,13 +70,9 @@ export const SCREENS: { [Name in ScreenName]: ScreenEntry<ScreenProps<Name>> } =
   Search: entry('page', 'search', 'search', () => import('@Screens/Search/Search')),
   Settings: entry('page', 'settings', 'settings', () => import('@Screens/Settings/Settings')),
   Sync: entry('pane', 'settings/sync', 'sync', () => import('@Screens/Sync/Sync')),
-  Export: entry('pane', 'settings/export', 'export', () =>
-    import('./spreadsheetScreens').then((screens) => ({ default: screens.Export })),
-  ),
+  Export: entry('pane', 'settings/export', 'export', spreadsheetScreen('Export')),
   Restore: entry('pane', 'settings/restore', 'restore', () => import('@Screens/Restore/Restore')),
-  Import: entry('pane', 'settings/import', 'import', () =>
-    import('./spreadsheetScreens').then((screens) => ({ default: screens.Import })),
-  ),
+  Import: entry('pane', 'settings/import', 'import', spreadsheetScreen('Import')),
   RecentlyDeleted: entry(
     'pane',
     'settings/deleted',

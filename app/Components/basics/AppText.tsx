@@ -1,8 +1,10 @@
 import type { FC } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { MAX_TEXT_SCALE, TYPE } from '@Constants/typography';
+import { MAX_TEXT_SCALE } from '@Constants/theme';
 import { themedStyles } from '@Hooks/themedStyles';
+
+import { TYPE } from './typography';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof TYPE;

@@ -43,3 +43,9 @@ export const deferred = <Props extends object>(
   };
   return Object.assign(memo(DeferredComponent), { preload });
 };
+
+/** For a chunk that holds several components: gives what `deferred` loads, by the export's name. */
+export const partsOf =
+  <Parts,>(loadChunk: () => Promise<Parts>) =>
+  <Name extends keyof Parts>(name: Name) =>
+  async (): Promise<{ default: Parts[Name] }> => ({ default: (await loadChunk())[name] });

@@ -1,11 +1,12 @@
 import type { FC, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { SIZE } from '@Constants/theme';
-import { MAX_TEXT_SCALE, TYPE } from '@Constants/typography';
+import { MAX_TEXT_SCALE, SIZE } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeProvider';
 import { useTone } from '@Contexts/ToneProvider';
 import { themedStyles } from '@Hooks/themedStyles';
+
+import { TYPE } from '../basics/typography';
 
 interface BareInputProps extends TextInputProps {
   ref: Ref<TextInput>;

@@ -7,10 +7,11 @@ import {
 } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { MAX_TEXT_SCALE, TYPE } from '@Constants/typography';
+import { MAX_TEXT_SCALE } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeProvider';
 import { useTone } from '@Contexts/ToneProvider';
 
+import { TYPE } from '../basics/typography';
 import Field from './Field';
 import { useFieldStyles } from './fieldStyles';
 

@@ -1,12 +1,12 @@
 import type { CSSProperties, FC } from 'react';
 import { View } from 'react-native';
 
-import { typeStyle } from '@Constants/typography';
 import { useTheme } from '@Contexts/ThemeProvider';
 import { useTone } from '@Contexts/ToneProvider';
 import { isTimeOfDay } from '@Utils/wallClock';
 
 import Icon from '../basics/Icon';
+import { typeStyle } from '../basics/typography';
 import { useFieldStyles } from './fieldStyles';
 import type { TimeInputProps } from './TimeInput';
 

@@ -59,8 +59,8 @@ const SheetCard: FC<OverlayProps> = ({ title, onClose, children }) => {
 
 const useStyles = themedStyles((theme) => ({
   background: {
-    borderTopLeftRadius: RADIUS.card + 5,
-    borderTopRightRadius: RADIUS.card + 5,
+    borderTopLeftRadius: RADIUS.overlay,
+    borderTopRightRadius: RADIUS.overlay,
     backgroundColor: theme.background,
   },
   handle: {

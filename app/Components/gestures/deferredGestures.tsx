@@ -1,19 +1,12 @@
 import type { FC, PropsWithChildren } from 'react';
 import { Text } from 'react-native';
 
-import { deferred } from '../basics/deferred';
+import { deferred, partsOf } from '../basics/deferred';
 import DialogCard from '../overlays/DialogCard';
 import type { OverlayProps } from '../overlays/Overlay';
-import type * as GestureParts from './gestureParts';
 import type { RollingDigitsProps } from './RollingDigits';
 
-type Parts = typeof GestureParts;
-
-const part =
-  <Name extends keyof Parts>(name: Name) =>
-  async (): Promise<{ default: Parts[Name] }> => ({
-    default: (await import('./gestureParts'))[name],
-  });
+const part = partsOf(() => import('./gestureParts'));
 
 const Unwrapped: FC<PropsWithChildren> = ({ children }) => children;
 

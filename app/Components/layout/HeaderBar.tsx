@@ -2,9 +2,9 @@ import type { FC, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZE } from '@Constants/theme';
-import { crampedText } from '@Constants/typography';
 
 import AppText from '../basics/AppText';
+import { crampedText } from '../basics/typography';
 import { useColumn } from './useColumn';
 
 const TITLE_TEXT = crampedText(24);

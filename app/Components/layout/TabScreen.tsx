@@ -15,7 +15,7 @@ import IconButton from '../basics/IconButton';
 import { LAYOUT } from '../basics/layoutStyles';
 import HeaderBar from './HeaderBar';
 import ScrollArea from './ScrollArea';
-import { useTabContent } from './tabMeasures';
+import { TAB_BAR_REACH, useTabContent } from './tabMeasures';
 import ThemeSwitch from './ThemeSwitch';
 import TimerBar from './TimerBar';
 import { useColumn } from './useColumn';
@@ -41,8 +41,7 @@ const TabScreen: FC<TabScreenProps> = ({ title, aside, fullWidth, holdsList, chi
   const column = useColumn();
   const { top, bottom } = useSafeAreaInsets();
   const width = isWide && fullWidth && styles.fullWidth;
-  // The + rises half its height above the bar.
-  const coveredFoot = bottom + (isWide ? 0 : SIZE.tabBar * 1.5);
+  const coveredFoot = bottom + (isWide ? 0 : TAB_BAR_REACH);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: top }]}>

@@ -8,8 +8,9 @@ import { usePaneWidth } from '@Hooks/usePaneWidth';
 
 import { useColumn } from './useColumn';
 
-/** The bar, the half of the + that rises above it, and some air. */
-const TAB_BAR_CLEARANCE = SIZE.tabBar * 1.5 + 16;
+/** The bar, and the half of the + that rises above it. */
+export const TAB_BAR_REACH = SIZE.tabBar * 1.5;
+const TAB_BAR_CLEARANCE = TAB_BAR_REACH + 16;
 
 /** The style of a tab's scrolling content, which ends clear of the tab bar. */
 export const useTabContent = (): StyleProp<ViewStyle> => {

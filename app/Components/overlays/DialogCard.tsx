@@ -40,7 +40,7 @@ export const useDialogStyles = themedStyles((theme) => ({
     width: '92%',
     maxWidth: 420,
     maxHeight: '88%',
-    borderRadius: RADIUS.card + 5,
+    borderRadius: RADIUS.overlay,
     backgroundColor: theme.background,
     boxShadow: FIXED_COLORS.shadow,
   },

@@ -8,7 +8,7 @@ import { firstDayOf, monthsFromTo, spellDay } from '@Utils/days';
 
 import Chip from '../basics/Chip';
 import { LAYOUT } from '../basics/layoutStyles';
-import Stepper from './Stepper';
+import YearStepper from './YearStepper';
 
 interface MonthChoicesProps {
   month: Month;
@@ -19,12 +19,7 @@ const MonthChoices: FC<MonthChoicesProps> = ({ month, onChoose }) => {
   const [year, setYear] = useState(Number(month.slice(0, 4)));
   return (
     <>
-      <Stepper
-        title={String(year)}
-        previousLabel={DATES.previousYear}
-        nextLabel={DATES.nextYear}
-        onStep={(direction) => setYear(year + direction)}
-      />
+      <YearStepper year={year} onStep={(direction) => setYear(year + direction)} />
       <View role="radiogroup" aria-label={DATES.chooseMonth} style={LAYOUT.wrap}>
         {monthsFromTo(`${year}-01`, `${year}-12`).map((choice) => (
           <Chip

@@ -1,11 +1,11 @@
 import { type FC, Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { crampedText } from '@Constants/typography';
 import type { Day } from '@Types/time';
 import { spellDay } from '@Utils/days';
 
 import AppText from '../basics/AppText';
+import { crampedText } from '../basics/typography';
 
 const WEEKDAY_TEXT = crampedText(13.5);
 

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { RINGS_PER_DATE } from '@Constants/limits';
 import { RADIUS } from '@Constants/theme';
-import { typeStyle } from '@Constants/typography';
 import { useTheme } from '@Contexts/ThemeProvider';
 import { themedStyles } from '@Hooks/themedStyles';
 import type { Ring } from '@Types/entities';
 
 import AppText from '../basics/AppText';
+import { typeStyle } from '../basics/typography';
 import { ringName } from './ringName';
 import RingStack from './RingStack';
 

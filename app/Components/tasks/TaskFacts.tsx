@@ -1,7 +1,6 @@
 import type { FC } from 'react';
 
 import { TASKS } from '@Constants/strings/tasks';
-import { useTimeName } from '@Hooks/useTimeName';
 import { useToday } from '@Hooks/useToday';
 import { isResting } from '@Rules/tasks';
 import type { Task } from '@Types/entities';
@@ -9,6 +8,7 @@ import { shortDayName } from '@Utils/dayNames';
 import { timePart } from '@Utils/wallClock';
 
 import Fact from '../basics/Fact';
+import ReminderFact from './ReminderFact';
 
 interface TaskFactsProps {
   task: Task;
@@ -16,9 +16,7 @@ interface TaskFactsProps {
 
 const TaskFacts: FC<TaskFactsProps> = ({ task }) => {
   const today = useToday();
-  const timeName = useTimeName();
   const { date, reminderAt, routineDate } = task;
-  const time = reminderAt && timeName(timePart(reminderAt));
   const origin =
     routineDate && routineDate !== date
       ? TASKS.carriedFrom(shortDayName(routineDate, today))
@@ -29,7 +27,7 @@ const TaskFacts: FC<TaskFactsProps> = ({ task }) => {
       {routineDate && (
         <Fact icon="repeat" text={origin} label={`${TASKS.routine} ${origin ?? ''}`.trim()} />
       )}
-      {time && <Fact icon="notifications-outline" text={time} label={TASKS.reminderAt(time)} />}
+      {reminderAt && <ReminderFact time={timePart(reminderAt)} />}
     </>
   );
 };

@@ -1,9 +1,6 @@
-import { deferred } from '../basics/deferred';
+import { deferred, partsOf } from '../basics/deferred';
 
-export const LongSessionDialog = deferred(async () => ({
-  default: (await import('./sessionDialogs')).LongSessionDialog,
-}));
+const part = partsOf(() => import('./sessionDialogs'));
 
-export const SessionDialog = deferred(async () => ({
-  default: (await import('./sessionDialogs')).SessionDialog,
-}));
+export const LongSessionDialog = deferred(part('LongSessionDialog'));
+export const SessionDialog = deferred(part('SessionDialog'));

@@ -1,8 +1,9 @@
 import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 import { RADIUS, SIZE } from '@Constants/theme';
-import { typeStyle } from '@Constants/typography';
 import type { WidgetSize } from '@Types/widget';
+
+import { typeStyle } from '../basics/typography';
 
 interface Measures {
   row: number;

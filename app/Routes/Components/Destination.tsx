@@ -4,9 +4,9 @@ import { Platform } from 'react-native';
 import AppText from '@Components/basics/AppText';
 import Icon from '@Components/basics/Icon';
 import Touchable from '@Components/basics/Touchable';
+import { crampedText } from '@Components/basics/typography';
 import type { SIDEBAR_PAGES, TABS } from '@Constants/destinations';
 import { FIXED_COLORS } from '@Constants/theme';
-import { crampedText } from '@Constants/typography';
 import { useTheme } from '@Contexts/ThemeProvider';
 
 import { useRouteStyles } from '../styles';

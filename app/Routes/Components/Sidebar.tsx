@@ -6,11 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '@Components/basics/AppText';
 import Button from '@Components/basics/Button';
 import { LAYOUT } from '@Components/basics/layoutStyles';
+import { crampedText } from '@Components/basics/typography';
 import ThemeSwitch from '@Components/layout/ThemeSwitch';
 import Emblem from '@Components/rings/Emblem';
 import { SIDEBAR_PAGES, TABS } from '@Constants/destinations';
 import { APP_NAME, SCREEN_NAMES } from '@Constants/strings/common';
-import { crampedText } from '@Constants/typography';
 
 import { goToPage, goToTab, startNewTask } from '../moves';
 import { useRouteStyles } from '../styles';

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
+import { typeStyle } from '@Components/basics/typography';
 import { FIXED_COLORS, RADIUS } from '@Constants/theme';
-import { typeStyle } from '@Constants/typography';
 
 export const styles = StyleSheet.create({
   preview: { alignItems: 'center', gap: 0, paddingVertical: 18, marginBottom: 10 },

@@ -10,8 +10,8 @@ import CheckRow from '@Components/forms/CheckRow';
 import StackScreen from '@Components/layout/StackScreen';
 import { SCREEN_NAMES } from '@Constants/strings/common';
 import { BACKUP, CHOOSE_FILE } from '@Constants/strings/transfer';
-import { TROUBLE } from '@Constants/strings/trouble';
 import { usePlanner } from '@Contexts/PlannerProvider';
+import { useGoToTodayAction } from '@Hooks/useGoToTodayAction';
 import { useLongWork } from '@Hooks/useLongWork';
 import { BackupError } from '@Services/backup/backupError';
 import { type BackupPreview, inspectBackup } from '@Services/backup/inspectBackup';
@@ -65,7 +65,7 @@ const Restore: FC<ScreenProps<'Restore'>> = ({ navigation }) => {
       if (!navigation.isFocused()) showToast(outcome);
     });
 
-  const goToToday = (): void => navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
+  const goToToday = useGoToTodayAction();
 
   return (
     <StackScreen
@@ -111,7 +111,7 @@ const Restore: FC<ScreenProps<'Restore'>> = ({ navigation }) => {
             icon="checkmark"
             title={notice.message}
             line={BACKUP.restoredLine}
-            action={{ label: TROUBLE.goToToday, onPress: goToToday }}
+            action={goToToday}
           />
         </View>
       ) : (

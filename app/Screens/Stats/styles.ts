@@ -1,16 +1,12 @@
-import { type DimensionValue, PixelRatio, Platform, StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 
 import { RADIUS, SIZE } from '@Constants/theme';
-import { MAX_TEXT_SCALE } from '@Constants/typography';
+import { textWidth } from '@Hooks/useTextWidth';
 
 export const CARD_PADDING = 12;
 export const COLUMN_GAP = 12;
 
-/** A length that grows with the user's text size. */
-const textLength = (points: number): DimensionValue =>
-  Platform.OS === 'web'
-    ? (`${points / 16}rem` as DimensionValue)
-    : points * Math.min(PixelRatio.getFontScale(), MAX_TEXT_SCALE);
+const FONT_SCALE = PixelRatio.getFontScale();
 
 export const styles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: COLUMN_GAP },
@@ -18,7 +14,7 @@ export const styles = StyleSheet.create({
 
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 18, padding: 14 },
   roomySummary: { gap: 32, padding: 24 },
-  facts: { flexGrow: 1, flexShrink: 1, flexBasis: textLength(140), gap: 10 },
+  facts: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(140, FONT_SCALE), gap: 10 },
   trend: { flexDirection: 'row', alignItems: 'center', gap: 5 },
 
   chart: { gap: 2, paddingTop: 2, paddingHorizontal: CARD_PADDING },
@@ -47,8 +43,13 @@ export const styles = StyleSheet.create({
   goalLine: { minHeight: SIZE.target, paddingVertical: 3, borderRadius: RADIUS.field },
   // With large text the figures drop below the name.
   cells: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  name: { flexGrow: 3, flexShrink: 1, flexBasis: textLength(96) },
-  figures: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, flexBasis: textLength(160) },
+  name: { flexGrow: 3, flexShrink: 1, flexBasis: textWidth(96, FONT_SCALE) },
+  figures: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: textWidth(160, FONT_SCALE),
+  },
   figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },
   chevronPlace: { width: 14 },
   hint: { paddingHorizontal: 6, paddingTop: 6 },

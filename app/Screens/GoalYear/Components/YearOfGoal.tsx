@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import AppText from '@Components/basics/AppText';
 import Card from '@Components/basics/Card';
 import { useTabWidth } from '@Components/layout/tabMeasures';
-import Stepper from '@Components/pickers/Stepper';
+import YearStepper from '@Components/pickers/YearStepper';
 import { CALENDAR } from '@Constants/strings/calendar';
-import { COMMON, DATES } from '@Constants/strings/common';
+import { COMMON } from '@Constants/strings/common';
 import { YEAR } from '@Constants/strings/year';
 import { SIZE } from '@Constants/theme';
 import { useToday } from '@Hooks/useToday';
@@ -52,12 +52,7 @@ const YearOfGoal: FC<YearOfGoalProps> = ({ goal, year, onStep }) => {
   return (
     <>
       <RunCards {...runs} />
-      <Stepper
-        title={String(year)}
-        previousLabel={DATES.previousYear}
-        nextLabel={DATES.nextYear}
-        onStep={onStep}
-      />
+      <YearStepper year={year} onStep={onStep} />
       <Card tint={goal.color} style={styles.year}>
         <AppText variant="label" style={styles.monthName}>
           {isRead

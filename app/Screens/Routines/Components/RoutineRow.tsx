@@ -6,12 +6,11 @@ import AppText from '@Components/basics/AppText';
 import Fact from '@Components/basics/Fact';
 import { LAYOUT } from '@Components/basics/layoutStyles';
 import Touchable from '@Components/basics/Touchable';
+import ReminderFact from '@Components/tasks/ReminderFact';
 import { ROUTINES } from '@Constants/strings/routines';
-import { TASKS } from '@Constants/strings/tasks';
 import { useTheme } from '@Contexts/ThemeProvider';
 import { useGoal } from '@Hooks/useGoals';
 import { usePlannerState } from '@Hooks/usePlannerState';
-import { useTimeName } from '@Hooks/useTimeName';
 import { useToday } from '@Hooks/useToday';
 import type { Routine } from '@Types/entities';
 import type { Day } from '@Types/time';
@@ -30,11 +29,9 @@ const RoutineRow: FC<RoutineRowProps> = ({ routine, nextDay }) => {
   const navigation = useNavigation();
   const theme = useTheme();
   const today = useToday();
-  const timeName = useTimeName();
   const goal = useGoal(routine.goalId);
   const weekStart = usePlannerState((state) => state.settings.weekStart);
   const tone = theme.goals[goal.color];
-  const time = routine.reminderTime && timeName(routine.reminderTime);
   const whyIdle = goal.archived ? ROUTINES.goalArchived : ROUTINES.ended;
 
   return (
@@ -53,7 +50,7 @@ const RoutineRow: FC<RoutineRowProps> = ({ routine, nextDay }) => {
       <AppText variant="strong">{routine.title}</AppText>
       <View style={styles.facts}>
         <Fact icon="repeat" text={patternName(routine, weekStart, today)} />
-        {time && <Fact icon="notifications-outline" text={time} label={TASKS.reminderAt(time)} />}
+        {routine.reminderTime && <ReminderFact time={routine.reminderTime} />}
       </View>
     </Touchable>
   );

@@ -2,9 +2,9 @@ import { type FC, Fragment } from 'react';
 import { Text, View } from 'react-native';
 
 import AppText from '@Components/basics/AppText';
+import { typeStyle } from '@Components/basics/typography';
 import { RollingDigits, StillDigits } from '@Components/gestures/deferredGestures';
 import { TIMER } from '@Constants/strings/timer';
-import { typeStyle } from '@Constants/typography';
 import { useTheme } from '@Contexts/ThemeProvider';
 import { themedStyles } from '@Hooks/themedStyles';
 import { useElapsedSeconds } from '@Hooks/useElapsedSeconds';

@@ -1,8 +1,6 @@
 import { Platform, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 
-import { FONTS } from './theme';
-
-export const MAX_TEXT_SCALE = 2;
+import { FONTS } from '@Constants/theme';
 
 /** A browser scales text only when it is sized in rem; phones scale points themselves. */
 export const typeStyle = (points: number, weight: keyof typeof FONTS = 'medium'): TextStyle =>

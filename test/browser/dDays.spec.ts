@@ -24,6 +24,7 @@ test('the three nearest pinned D-Days lead Today, and count on past midnight', a
   await expect(shown).toHaveCount(3);
   await button(page, 'Undo').click();
   await expect(shown).toHaveCount(4);
+  await expect(page).toHaveURL('/d-days');
   await page.goBack();
   await expect(shown).toHaveText([/Birthday/, /Final exam/, /Trip/]);
   await expect(button(page, 'D-12 Final exam')).toBeVisible();

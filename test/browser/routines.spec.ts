@@ -23,6 +23,7 @@ test('acceptance 5: Routine generation', async ({ page }) => {
   await button(page, 'Monday, 11 January').click();
   await button(page, 'Save').click();
   await expect(button(page, 'Study Next: Mon 11 Jan Seminar Every Mon, Wed')).toBeVisible();
+  await expect(page).toHaveURL('/routines');
 
   const january = [11, 18, 25].flatMap((day) => [
     `Monday, ${day} January`,

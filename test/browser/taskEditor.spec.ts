@@ -50,6 +50,8 @@ test('Enter during composition saves nothing, and a double tap saves once', asyn
   await field(page, 'Title').fill('Once');
   await button(page, 'Save').evaluate((save) => [save.click(), save.click()]);
   await expect(checkbox(page, 'Once')).toBeVisible();
+  // The address follows a closing screen a moment later.
+  await expect(page).toHaveURL('/');
   await page.reload();
   await expect(page.getByRole('checkbox')).toHaveCount(2);
 });

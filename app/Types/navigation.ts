@@ -14,7 +14,7 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   GoalDay: { day: Day; goalId: string };
   TaskDetail: { taskId: string };
-  TaskEditor: { taskId?: string; day?: Day | 'inbox'; goalId?: string } | undefined;
+  TaskEditor: { taskId?: string; day?: Day | 'inbox'; goalId?: string; focus?: 'memo' } | undefined;
   Goals: undefined;
   GoalEditor: { goalId?: string } | undefined;
   Routines: undefined;

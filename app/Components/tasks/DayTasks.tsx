@@ -4,6 +4,7 @@ import type { FC } from 'react';
 import { TASKS } from '@Constants/strings/tasks';
 import { useActiveGoals } from '@Hooks/useGoals';
 import { useGradualCount } from '@Hooks/useGradualCount';
+import { useIsWide } from '@Hooks/useIsWide';
 import { useView } from '@Hooks/useView';
 import { inGoalOrder } from '@Rules/goals';
 import { sumOfRings, type Tally } from '@Rules/rings';
@@ -17,7 +18,7 @@ import GoalCard from './GoalCard';
 import { useOpenLine } from './quickAdd/openLine';
 import OtherGoals from './quickAdd/OtherGoals';
 
-const ROWS_ON_A_SCREEN = 12;
+const ROWS_ON_A_SCREEN = { narrow: 12, wide: 24 };
 
 interface DayTasksProps {
   day: Day;
@@ -34,7 +35,8 @@ const DayTasks: FC<DayTasksProps> = ({ day, scope, goalId }) => {
   const goals = useActiveGoals();
   const [addingTo, addTo] = useOpenLine(day);
   const allRings = useView((views) => views.ringsOn(day, scope));
-  const rows = useGradualCount(day, ROWS_ON_A_SCREEN, allRings && rowsOf(allRings));
+  const firstRows = ROWS_ON_A_SCREEN[useIsWide() ? 'wide' : 'narrow'];
+  const rows = useGradualCount(day, firstRows, allRings && rowsOf(allRings));
   if (!allRings) return <Loading />;
 
   const isListed = (goal: Goal): boolean => !goalId || goal.id === goalId;

@@ -1,4 +1,4 @@
-import type { FC } from 'react';
+import { type FC, useDeferredValue } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import AppText from '@Components/basics/AppText';
@@ -40,16 +40,18 @@ const Calendar: FC<TabProps<'Calendar'>> = ({ route, navigation }) => {
   const ringSize = Math.floor(Math.min(0.8 * (width / 7), 0.09 * useWindowDimensions().height, 88));
   useNeighbouringMonths(month);
   // A month of rings is enough for one frame; the day's tasks come in the next.
-  const isMonthDrawn = useGradualCount(month, 0, 0) > 0;
+  const isMonthDrawn = useGradualCount(route.key, 0, 0) > 0;
+  // The last day's list stays until the next is ready, so the page neither blinks nor scrolls.
+  const listedDay = useDeferredValue(day);
 
   const showMonth = (choice: Month): void => chooseDay(openingDayOf(choice, today));
 
   const chosenDay = !isSuper && (
     <>
       <AppText variant="heading" headingLevel={2} style={styles.dayName}>
-        {fullDayName(day, today)}
+        {fullDayName(listedDay, today)}
       </AppText>
-      {isMonthDrawn && <DayTasks day={day} scope="history" />}
+      {isMonthDrawn && <DayTasks day={listedDay} scope="history" />}
     </>
   );
 

@@ -52,6 +52,7 @@ const TaskDetail: FC<ScreenProps<'TaskDetail'>> = ({ route, navigation }) => {
   if (!task) return task === undefined ? <Loading /> : <MissingScreen />;
 
   const edit = (): void => navigation.navigate('TaskEditor', { taskId });
+  const addMemo = (): void => navigation.navigate('TaskEditor', { taskId, focus: 'memo' });
   const remove = (): void => {
     setIsConfirming(false);
     void attemptWithUndo(TASKS.deleted, () => deleteTask(planner, task));
@@ -96,7 +97,7 @@ const TaskDetail: FC<ScreenProps<'TaskDetail'>> = ({ route, navigation }) => {
             <AppText selectable>{task.memo}</AppText>
           </Card>
         ) : (
-          <MenuItem icon="add" title={TASK_DETAIL.addMemo} onPress={edit} />
+          <MenuItem icon="add" title={TASK_DETAIL.addMemo} onPress={addMemo} />
         )}
       </Section>
       <SessionList task={task} />

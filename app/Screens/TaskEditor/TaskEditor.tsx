@@ -8,11 +8,11 @@ import type { ScreenProps } from '@Types/navigation';
 import TaskForm from './Components/TaskForm';
 
 const TaskEditor: FC<ScreenProps<'TaskEditor'>> = ({ route }) => {
-  const { taskId, day, goalId } = route.params ?? {};
+  const { taskId, day, goalId, focus } = route.params ?? {};
   const { task } = useOpenTask(taskId);
 
   if (!taskId) return <TaskForm day={day} goalId={goalId} />;
-  if (task) return <TaskForm key={taskId} task={task} />;
+  if (task) return <TaskForm key={taskId} task={task} startsInMemo={focus === 'memo'} />;
   return task === undefined ? <Loading /> : <MissingScreen />;
 };
 

@@ -30,7 +30,7 @@ const Today: FC<TabProps<'Today'>> = (screen) => {
         <>
           <DayHeading day={day} onChoose={showDay} />
           <WeekStrip day={day} onChoose={showDay} />
-          <PastDueCard day={day} />
+          <PastDueCard key={day} day={day} />
           <DayTasks day={day} scope="active" />
         </>
       ) : (

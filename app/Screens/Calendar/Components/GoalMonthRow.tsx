@@ -69,7 +69,7 @@ const GoalMonthRow: FC<GoalMonthRowProps> = ({ goal, days, rings, cellWidth }) =
           </AppText>
         </View>
         <Svg aria-hidden width={cellWidth * days.length} height={height}>
-          {todayCell >= 0 && <Rect {...column} x={todayCell * cellWidth} fill={theme.line} />}
+          {todayCell >= 0 && <Rect {...column} x={todayCell * cellWidth} fill={theme.background} />}
           {pointed !== null && <Rect {...column} x={pointed * cellWidth} fill={tone.track} />}
           <MiniRings
             tone={tone}

@@ -7,7 +7,7 @@ import Card from '@Components/basics/Card';
 import Icon from '@Components/basics/Icon';
 import { LAYOUT } from '@Components/basics/layoutStyles';
 import Touchable from '@Components/basics/Touchable';
-import { Path, Rect, Svg, Text } from '@Components/rings/drawing';
+import { Path, Svg, Text } from '@Components/rings/drawing';
 import { STATS } from '@Constants/strings/stats';
 import { FONTS } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeProvider';
@@ -92,7 +92,11 @@ const DailyBars: FC<DailyBarsProps> = ({ stats, width, height }) => {
       <Touchable aria-label={STATS.doneEachDay} {...props} style={styles.bars}>
         <View style={styles.passive}>
           <Svg aria-hidden width={width} height={height}>
-            <Rect x={cell * step} width={step} height={height} rx={5} fill={theme.accent.tint} />
+            <Path
+              d={`M${(cell + 0.5) * step} 0V${floor}`}
+              stroke={theme.accent.ring}
+              strokeDasharray="2 4"
+            />
             <Path
               d={dashes.join('')}
               stroke={theme.quiet}

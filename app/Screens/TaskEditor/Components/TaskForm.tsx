@@ -15,7 +15,7 @@ import { usePlannerState } from '@Hooks/usePlannerState';
 import { type TaskStart, useTaskEditor } from '../hooks/useTaskEditor';
 import TaskDateField from './TaskDateField';
 
-const TaskForm: FC<TaskStart> = (start) => {
+const TaskForm: FC<TaskStart & { startsInMemo?: boolean }> = ({ startsInMemo, ...start }) => {
   const { task } = start;
   const editor = useTaskEditor(start);
   const { control } = editor.form;
@@ -85,6 +85,7 @@ const TaskForm: FC<TaskStart> = (start) => {
         label={TASK_EDITOR.memo}
         rules={optionalText(TASK_EDITOR.memo, MAX_LENGTH.memo)}
         placeholder={TASK_EDITOR.memoPlaceholder}
+        autoFocus={startsInMemo}
       />
       {task?.routineId && (
         <FixedField

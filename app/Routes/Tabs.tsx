@@ -87,7 +87,7 @@ const Tabs: FC = () => {
         height={SIZE.tabBar}
         circleWidth={56}
         bgColor={FIXED_COLORS.tabBar}
-        style={isWide ? LAYOUT.hidden : barStyle}
+        style={isWide ? LAYOUT.hidden : [styles.bar, barStyle]}
         renderCircle={() => (
           <OnBar width={SIZE.tabBar}>
             {!isWide && (

@@ -40,6 +40,8 @@ export const useRouteStyles = themedStyles((theme) => ({
   },
 
   tabs: { flex: 1, overflow: 'hidden' },
+  // Scraps of the list would otherwise show through the notch around the +.
+  bar: { backgroundColor: theme.background },
   barItem: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -72,7 +72,7 @@ for (const [device, viewport] of Object.entries({ phone: PHONE, desktop: DESKTOP
     const streak = (name) => page.getByRole('group').filter({ hasText: `${name} streak` });
     await expect(streak('Current')).toContainText('2 daysSince Thu 7 Jan');
     await expect(streak('Best')).toContainText('4 daysUntil Mon 4 Jan');
-    await expect(text(page, '3 of 4 rings closed · 3 of 4 done')).toBeVisible();
+    await expect(text(page, '3 of 4 rings closed · 3 of 4 done so far')).toBeVisible();
 
     // With weeks from Monday, 5 January is the second cell of the second row.
     const january = slider(page, 'January 2027');

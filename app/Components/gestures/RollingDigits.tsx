@@ -11,7 +11,7 @@ export interface RollingDigitsProps {
   style: StyleProp<TextStyle>;
 }
 
-/** Puts 0 to 9 in the page for each digit: hide it from screen readers and label its parent. */
+/** Each wheel holds all ten numerals, so hide this from screen readers and label its parent. */
 const RollingDigits: FC<RollingDigitsProps> = ({ digits, style }) => (
   <AnimatedRollingNumber
     value={Number(digits)}

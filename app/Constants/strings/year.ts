@@ -4,6 +4,7 @@ export const YEAR = {
   currentRun: 'Current streak',
   bestRun: 'Best streak',
   days: (count: number) => counted(count, 'day'),
+  soFar: (totals: string) => `${totals} so far`,
   unknown: '…',
   counting: 'Counting',
   since: (day: string) => `Since ${day}`,
@@ -13,5 +14,5 @@ export const YEAR = {
   noBestRun: 'No ring closed yet',
   noTasks: 'No tasks this year',
   noneDue: 'No task is due yet',
-  rule: 'A streak is a run of closed rings. A day with no task doesn’t break it, nor does today while it is open.',
+  rule: 'A streak is a run of closed rings. Empty days are skipped, and today can’t end one before it is over.',
 } as const;

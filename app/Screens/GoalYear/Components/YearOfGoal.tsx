@@ -30,7 +30,7 @@ const totalsName = (ofYear: readonly DayTally[], today: Day): string => {
   if (rings.length === 0) return ofYear.length === 0 ? YEAR.noTasks : YEAR.noneDue;
   const { done, total } = sumOfRings(rings);
   const closed = CALENDAR.ringsClosed(rings.filter(isClosed).length, rings.length);
-  return `${closed} · ${COMMON.progress(done, total)}`;
+  return YEAR.soFar(`${closed} · ${COMMON.progress(done, total)}`);
 };
 
 interface YearOfGoalProps {

@@ -88,7 +88,7 @@ export const useTaskEditor = ({ task, day, goalId }: TaskStart): TaskEditorState
 
   return {
     ...editor,
-    // Only a newly chosen time is checked, so a task whose reminder has gone off can still be edited.
+    // An old reminder that was left alone must not block saving the other fields.
     checkTime: (_time, values) => {
       const chosen = chosenReminder(values);
       return (

@@ -48,8 +48,10 @@ for (const [width, viewport] of Object.entries({ phone: PHONE, desktop: DESKTOP 
 
     await test.step('the day turns at that hour, and the missed tasks still rest', async () => {
       await page.clock.fastForward('03:01:00');
-      // Folded, so that only today's own tasks are listed.
-      await button(page, '1 unfinished from earlier').click();
+      await expect(button(page, '1 unfinished from earlier')).toHaveAttribute(
+        'aria-expanded',
+        'false',
+      );
       await expect(checkbox(page, 'Revise')).toHaveCount(0);
       await button(page, /^Thursday, 7 January/)
         .first()

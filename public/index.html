@@ -34,6 +34,7 @@
       }
       #splash {
         position: fixed;
+        z-index: -1;
         inset: 0;
         background: url('/icons/emblem.svg') center / 132px no-repeat;
       }

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { breathe } from '@Utils/pacing';
+import { afterPaint } from './useAfterPaint';
 
 const ROWS_PER_FRAME = 12;
 
@@ -15,17 +15,15 @@ export const useGradualCount = (
 ): number => {
   const [drawn, setDrawn] = useState({ subject, count: first });
   const count = drawn.subject === subject ? drawn.count : first;
+  if (drawn.subject !== subject) setDrawn({ subject, count });
   const isLoaded = total !== undefined;
   const isLast = isLoaded && count + ROWS_PER_FRAME >= total;
 
   useEffect(() => {
     if (!isLoaded || count === Infinity) return undefined;
-    let isWanted = true;
-    requestAnimationFrame(async () => {
-      await breathe();
-      if (isWanted) setDrawn({ subject, count: isLast ? Infinity : count + ROWS_PER_FRAME });
-    });
-    return () => void (isWanted = false);
+    return afterPaint(() =>
+      setDrawn({ subject, count: isLast ? Infinity : count + ROWS_PER_FRAME }),
+    );
   }, [subject, count, isLoaded, isLast]);
 
   return count;

@@ -4,14 +4,18 @@ export type ReportProgress = (done: number, total: number) => void;
 
 const LONGEST_STRETCH_MS = 12;
 
-const { scheduler } = globalThis as { scheduler?: { postTask(task: () => void): unknown } };
+const { scheduler } = globalThis as {
+  scheduler?: { postTask(task: () => void, options: object): unknown };
+};
 
 export const sleep = (milliseconds: number): Promise<void> =>
   new Promise((resolve) => setTimeout(resolve, milliseconds));
 
 /** Lets taps and frames through in the middle of long work. A hidden tab would throttle a timer. */
 export const breathe = (): Promise<void> =>
-  new Promise((resolve) => (scheduler ? scheduler.postTask(resolve) : setTimeout(resolve, 0)));
+  new Promise((resolve) =>
+    scheduler ? scheduler.postTask(resolve, { priority: 'background' }) : setTimeout(resolve, 0),
+  );
 
 /** Works through the items a slice at a time, breathing between slices. */
 export const inSlices = async <Item>(

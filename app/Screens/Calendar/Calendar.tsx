@@ -1,4 +1,4 @@
-import { type FC, useDeferredValue } from 'react';
+import type { FC } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import AppText from '@Components/basics/AppText';
@@ -11,8 +11,8 @@ import RingMonth from '@Components/rings/RingMonth';
 import DayTasks from '@Components/tasks/DayTasks';
 import { CALENDAR } from '@Constants/strings/calendar';
 import { SCREEN_NAMES } from '@Constants/strings/common';
+import { useAfterPaint } from '@Hooks/useAfterPaint';
 import { useDayOnShow } from '@Hooks/useDayOnShow';
-import { useGradualCount } from '@Hooks/useGradualCount';
 import { useIsWide } from '@Hooks/useIsWide';
 import { useToday } from '@Hooks/useToday';
 import type { TabProps } from '@Types/navigation';
@@ -39,19 +39,17 @@ const Calendar: FC<TabProps<'Calendar'>> = ({ route, navigation }) => {
   const width = useTabWidth({ hasAside: !isSuper });
   const ringSize = Math.floor(Math.min(0.8 * (width / 7), 0.09 * useWindowDimensions().height, 88));
   useNeighbouringMonths(month);
-  // A month of rings is enough for one frame; the day's tasks come in the next.
-  const isMonthDrawn = useGradualCount(route.key, 0, 0) > 0;
-  // The last day's list stays until the next is ready, so the page neither blinks nor scrolls.
-  const listedDay = useDeferredValue(day);
+  // A month of rings fills one frame. The old list stays until the next, so the page doesn't jump.
+  const listedDay = useAfterPaint(day);
 
   const showMonth = (choice: Month): void => chooseDay(openingDayOf(choice, today));
 
   const chosenDay = !isSuper && (
     <>
       <AppText variant="heading" headingLevel={2} style={styles.dayName}>
-        {fullDayName(listedDay, today)}
+        {fullDayName(listedDay ?? day, today)}
       </AppText>
-      {isMonthDrawn && <DayTasks day={listedDay} scope="history" />}
+      {listedDay && <DayTasks day={listedDay} scope="history" />}
     </>
   );
 

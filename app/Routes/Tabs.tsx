@@ -47,6 +47,19 @@ const OnBar: FC<PropsWithChildren<{ width: number }>> = ({ width, children }) =>
   </View>
 );
 
+const Plus = memo(function Plus() {
+  return (
+    <IconButton
+      icon="add"
+      size={32}
+      color={FIXED_COLORS.onFill}
+      label={SCREEN_NAMES.newTask}
+      onPress={startNewTask}
+      style={useRouteStyles().plus}
+    />
+  );
+});
+
 /** In a browser a tab that is not on show is still in the page, where the keyboard could reach it. */
 const TabScene: FC<PropsWithChildren<{ name: string }>> = ({ name, children }) => {
   const isShown = useNavigationState((state) => state.routes[state.index]?.name === name);
@@ -88,29 +101,16 @@ const Tabs: FC = () => {
         circleWidth={56}
         bgColor={FIXED_COLORS.tabBar}
         style={isWide ? LAYOUT.hidden : [styles.bar, barStyle]}
-        renderCircle={() => (
-          <OnBar width={SIZE.tabBar}>
-            {!isWide && (
-              <IconButton
-                icon="add"
-                size={32}
-                color={FIXED_COLORS.onFill}
-                label={SCREEN_NAMES.newTask}
-                onPress={startNewTask}
-                style={styles.plus}
-              />
-            )}
-          </OnBar>
-        )}
+        renderCircle={() => <OnBar width={SIZE.tabBar}>{!isWide && <Plus />}</OnBar>}
         tabBar={({ routeName, selectedTab }: { routeName: string; selectedTab: string }) => (
           <OnBar width={(width - SIZE.tabBar) / TABS.length}>
             {TABS.filter(({ name }) => name === routeName && !isWide).map((tab) => (
               <Destination
                 inBar
                 key={tab.name}
-                {...tab}
+                place={tab}
                 isCurrent={tab.name === selectedTab}
-                onPress={() => goToTab(tab.name)}
+                onOpen={goToTab}
               />
             ))}
           </OnBar>

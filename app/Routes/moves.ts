@@ -1,5 +1,5 @@
 // Ways around the app for what stands outside any screen: the bar, the sidebar and shortcuts.
-import { createNavigationContainerRef } from '@react-navigation/native';
+import { CommonActions, createNavigationContainerRef } from '@react-navigation/native';
 
 import type { SIDEBAR_PAGES } from '@Constants/destinations';
 import type { StackParams, TabParams } from '@Types/navigation';
@@ -12,7 +12,12 @@ export const navigationRef = createNavigationContainerRef<StackParams>();
 /** Asking for the tab that is already on show takes it back to today. */
 export const goToTab = (screen: keyof TabParams): void => {
   const merge = navigationRef.getCurrentRoute()?.name !== screen;
-  navigationRef.navigate('Tabs', { screen, merge }, { pop: true });
+  if (navigationRef.getRootState()?.index) {
+    navigationRef.navigate('Tabs', { screen, merge }, { pop: true });
+  } else {
+    // Going by way of the stack would render every navigator twice.
+    navigationRef.dispatch(CommonActions.navigate(screen, undefined, { merge }));
+  }
 };
 
 export const goToToday = (): void =>

@@ -11,6 +11,8 @@ export interface Findings {
   isComplete: boolean;
 }
 
+/** Short, so that the latest matches are drawn before the rest are counted. */
+const FIRST_STRETCH_MS = 2;
 const LONGEST_STRETCH_MS = 8;
 const TASKS_BETWEEN_CLOCK_CHECKS = 100;
 const BETWEEN_REPORTS_MS = 250;
@@ -31,10 +33,12 @@ export const searchTasks = async (
   signal?: AbortSignal,
 ): Promise<void> => {
   const { views, store } = planner;
-  const found = matchesAmong(await planner.read(views.inbox), query);
+  const ahead = matchesAmong(await planner.read(views.inbox), query);
+  const untilToday: Task[] = [];
+  const { today } = store.getState();
   views.wholeHistory();
 
-  let isStretchOver = startStretch(LONGEST_STRETCH_MS);
+  let isStretchOver = startStretch(FIRST_STRETCH_MS);
   let unchecked = 0;
   const isOutOfBreath = (coming: readonly Task[]): boolean => {
     unchecked += coming.length + 1;
@@ -46,11 +50,11 @@ export const searchTasks = async (
   let reported = { at: -Infinity, count: 0 };
   const reportSoFar = (isComplete: boolean): void => {
     const at = performance.now();
-    const isNews =
-      (reported.count === 0 && found.length > 0) || at - reported.at > BETWEEN_REPORTS_MS;
+    const count = ahead.length + untilToday.length;
+    const isNews = (reported.count === 0 && count > 0) || at - reported.at > BETWEEN_REPORTS_MS;
     if (signal?.aborted || !(isComplete || isNews)) return;
-    reported = { at, count: found.length };
-    report({ tasks: withoutRepeats(found, store.getState().today), isComplete });
+    reported = { at, count };
+    report({ tasks: withoutRepeats(ahead, today).concat(untilToday), isComplete });
   };
 
   for (const month of [...views.monthsInUse()].reverse()) {
@@ -63,6 +67,7 @@ export const searchTasks = async (
         isStretchOver = startStretch(LONGEST_STRETCH_MS);
       }
       if (signal?.aborted) return;
+      const found = day > today ? ahead : untilToday;
       for (const task of matchesAmong(tasks, query)) found.push(task);
     }
   }

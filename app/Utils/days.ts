@@ -75,14 +75,12 @@ export const weekOf = (day: Day, weekStart: WeekStart): Day[] => {
   return daysFromTo(first, addDays(first, 6));
 };
 
-/** Whole weeks that cover the month, with the neighbouring months' days at either end. */
-export const weeksOfMonth = (month: Month, weekStart: WeekStart): Day[][] => {
-  const days = daysFromTo(
+/** The days of the whole weeks that cover the month, so with its neighbours' at either end. */
+export const daysAroundMonth = (month: Month, weekStart: WeekStart): Day[] =>
+  daysFromTo(
     startOfWeek(firstDayOf(month), weekStart),
     addDays(startOfWeek(lastDayOf(month), weekStart), 6),
   );
-  return Array.from({ length: days.length / 7 }, (_, week) => days.slice(week * 7, week * 7 + 7));
-};
 
 const spellerFor = memoize((pattern: string) => memoize((day: Day) => inUtc(day).format(pattern)));
 

@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { FC, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SCREEN_NAMES } from '@Constants/strings/common';
 import { SIZE } from '@Constants/theme';
 import { useIsPaneOpen } from '@Contexts/PaneContext';
 import { themedStyles } from '@Hooks/themedStyles';
@@ -11,12 +9,10 @@ import { useIsWide } from '@Hooks/useIsWide';
 import { usePaneWidth } from '@Hooks/usePaneWidth';
 
 import AppText from '../basics/AppText';
-import IconButton from '../basics/IconButton';
 import { LAYOUT } from '../basics/layoutStyles';
-import HeaderBar from './HeaderBar';
 import ScrollArea from './ScrollArea';
+import TabHeader from './TabHeader';
 import { TAB_BAR_REACH, useTabContent } from './tabMeasures';
-import ThemeSwitch from './ThemeSwitch';
 import TimerBar from './TimerBar';
 import { useColumn } from './useColumn';
 
@@ -33,7 +29,6 @@ interface TabScreenProps {
 
 const TabScreen: FC<TabScreenProps> = ({ title, aside, fullWidth, holdsList, children }) => {
   const styles = useStyles();
-  const navigation = useNavigation();
   const isWide = useIsWide();
   const isPaneOpen = useIsPaneOpen();
   const paneWidth = usePaneWidth();
@@ -51,27 +46,7 @@ const TabScreen: FC<TabScreenProps> = ({ title, aside, fullWidth, holdsList, chi
             {title}
           </AppText>
         ) : (
-          <HeaderBar
-            title={title}
-            sideButtons={2}
-            left={
-              <>
-                <IconButton
-                  boxed
-                  icon="settings-outline"
-                  label={SCREEN_NAMES.settings}
-                  onPress={() => navigation.navigate('Settings')}
-                />
-                <IconButton
-                  boxed
-                  icon="search"
-                  label={SCREEN_NAMES.search}
-                  onPress={() => navigation.navigate('Search')}
-                />
-              </>
-            }
-            right={<ThemeSwitch />}
-          />
+          <TabHeader title={title} />
         )}
         <View style={[column, width]}>
           <TimerBar />

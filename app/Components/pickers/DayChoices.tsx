@@ -6,7 +6,7 @@ import { SIZE } from '@Constants/theme';
 import { usePlannerState } from '@Hooks/usePlannerState';
 import { useToday } from '@Hooks/useToday';
 import type { Day, Month } from '@Types/time';
-import { addDays, monthOf, weeksOfMonth } from '@Utils/days';
+import { addDays, daysAroundMonth, monthOf } from '@Utils/days';
 
 import Button from '../basics/Button';
 import { LAYOUT } from '../basics/layoutStyles';
@@ -38,7 +38,7 @@ const DayChoices: FC<DayChoicesProps> = ({ day, onChoose }) => {
       <MonthStepper month={month} onChange={setMonth} onTitlePress={() => setShowsMonths(true)} />
       <View style={styles.sixWeeks}>
         <WeekGrid
-          weeks={weeksOfMonth(month, weekStart)}
+          days={daysAroundMonth(month, weekStart)}
           renderDay={(choice) => (
             <PlainDay
               day={choice}

@@ -1,10 +1,8 @@
-import type { FC } from 'react';
+import { memo } from 'react';
 import { Platform, View } from 'react-native';
 
 import { FIXED_COLORS, RADIUS } from '@Constants/theme';
 import { themedStyles } from '@Hooks/themedStyles';
-import type { Day } from '@Types/time';
-import { dayOfMonth } from '@Utils/days';
 
 import AppText from '../basics/AppText';
 import { LAYOUT } from '../basics/layoutStyles';
@@ -15,14 +13,15 @@ export const chosenDayProps = (chosen: boolean): object => ({
 });
 
 interface DayNumberProps {
-  day: Day;
+  number: number;
   size: number;
   chosen?: boolean;
   isToday?: boolean;
   quiet?: boolean;
 }
 
-const DayNumber: FC<DayNumberProps> = ({ day, size, chosen, isToday, quiet }) => {
+const DayNumber = memo(function DayNumber(props: DayNumberProps) {
+  const { number, size, chosen, isToday, quiet } = props;
   const styles = useStyles();
   return (
     <View
@@ -38,11 +37,11 @@ const DayNumber: FC<DayNumberProps> = ({ day, size, chosen, isToday, quiet }) =>
         quiet={quiet}
         color={chosen ? FIXED_COLORS.onFill : undefined}
       >
-        {dayOfMonth(day)}
+        {number}
       </AppText>
     </View>
   );
-};
+});
 
 const useStyles = themedStyles((theme) => ({
   disc: { borderRadius: RADIUS.pill, overflow: 'hidden' },

@@ -5,10 +5,12 @@ import { RADIUS, SIZE } from '@Constants/theme';
 import { useToday } from '@Hooks/useToday';
 import type { Day } from '@Types/time';
 import { fullDayName } from '@Utils/dayNames';
+import { dayOfMonth } from '@Utils/days';
 
 import { LAYOUT } from '../basics/layoutStyles';
 import Touchable from '../basics/Touchable';
 import DayNumber, { chosenDayProps } from './DayNumber';
+import { DAY_PLACE } from './WeekGrid';
 
 interface PlainDayProps {
   day: Day;
@@ -27,15 +29,21 @@ const PlainDay: FC<PlainDayProps> = ({ day, discSize, chosen = false, quiet, sty
       aria-label={fullDayName(day, today)}
       {...chosenDayProps(chosen)}
       onPress={() => onChoose(day)}
-      style={[LAYOUT.center, styles.cell, style]}
+      style={[DAY_PLACE, LAYOUT.center, styles.cell, style]}
     >
-      <DayNumber day={day} size={discSize} chosen={chosen} isToday={day === today} quiet={quiet} />
+      <DayNumber
+        number={dayOfMonth(day)}
+        size={discSize}
+        chosen={chosen}
+        isToday={day === today}
+        quiet={quiet}
+      />
     </Touchable>
   );
 };
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, minHeight: SIZE.target, borderRadius: RADIUS.field },
+  cell: { minHeight: SIZE.target, borderRadius: RADIUS.field },
 });
 
 export default PlainDay;

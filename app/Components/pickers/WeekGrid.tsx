@@ -1,45 +1,66 @@
-import { type FC, Fragment, type ReactNode } from 'react';
+import { type FC, Fragment, memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { usePlannerState } from '@Hooks/usePlannerState';
 import type { Day } from '@Types/time';
-import { spellDay } from '@Utils/days';
+import { dayOfMonth } from '@Utils/days';
+import { namedWeekdays } from '@Utils/weekdayNames';
 
 import AppText from '../basics/AppText';
 import { crampedText } from '../basics/typography';
 
 const WEEKDAY_TEXT = crampedText(13.5);
 
+const WeekdayNames = memo(function WeekdayNames() {
+  const weekStart = usePlannerState((state) => state.settings.weekStart);
+  return (
+    <View aria-hidden style={styles.days}>
+      {namedWeekdays(weekStart).map(({ weekday, short }) => (
+        <AppText
+          key={weekday}
+          quiet
+          centered
+          {...WEEKDAY_TEXT}
+          style={[WEEKDAY_TEXT.style, styles.place, styles.name]}
+        >
+          {short}
+        </AppText>
+      ))}
+    </View>
+  );
+});
+
 interface WeekGridProps {
-  weeks: readonly (readonly Day[])[];
+  /** Whole weeks. */
+  days: readonly Day[];
   rowGap?: number;
+  /** Gives a cell that has the style `DAY_PLACE`. */
   renderDay(day: Day): ReactNode;
 }
 
-/** Rows of seven under the weekdays' names. Cells are kept by position, so turning a page reuses them. */
-const WeekGrid: FC<WeekGridProps> = ({ weeks, rowGap, renderDay }) => (
-  <View>
-    <View aria-hidden style={styles.week}>
-      {weeks[0]?.map((day, column) => (
-        <View key={column} style={styles.name}>
-          <AppText quiet centered {...WEEKDAY_TEXT}>
-            {spellDay(day, 'ddd')}
-          </AppText>
-        </View>
-      ))}
-    </View>
-    {weeks.map((week, row) => (
-      <View key={row} style={[styles.week, row > 0 && { marginTop: rowGap }]}>
-        {week.map((day, column) => (
-          <Fragment key={column}>{renderDay(day)}</Fragment>
+/** Rows of seven under the weekdays' names. */
+const WeekGrid: FC<WeekGridProps> = ({ days, rowGap, renderDay }) => {
+  // Cells count from the 1st, so turning a month moves them with their numbers instead of redrawing them.
+  const first = days.length > 7 ? days.findIndex((day) => dayOfMonth(day) === 1) : 0;
+  return (
+    <View>
+      <WeekdayNames />
+      <View style={[styles.days, { rowGap }]}>
+        {days.map((day, index) => (
+          <Fragment key={index - first}>{renderDay(day)}</Fragment>
         ))}
       </View>
-    ))}
-  </View>
-);
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
-  week: { flexDirection: 'row' },
-  name: { flex: 1, paddingVertical: 2 },
+  days: { flexDirection: 'row', flexWrap: 'wrap' },
+  // Between an eighth and a seventh, so that no rounding can change how many fit in a row.
+  place: { flexGrow: 1, flexBasis: '13%' },
+  name: { paddingVertical: 2 },
 });
+
+export const DAY_PLACE = styles.place;
 
 export default WeekGrid;

@@ -7,9 +7,11 @@ import { useView } from '@Hooks/useView';
 import type { RingScope } from '@Store/memory/taskViews';
 import type { Day } from '@Types/time';
 import { fullDayName } from '@Utils/dayNames';
+import { dayOfMonth } from '@Utils/days';
 
 import Touchable from '../basics/Touchable';
 import DayNumber, { chosenDayProps } from '../pickers/DayNumber';
+import { DAY_PLACE } from '../pickers/WeekGrid';
 import DayRings from './DayRings';
 import { ringName } from './ringName';
 
@@ -33,16 +35,16 @@ const DayCell = memo(function DayCell(props: DayCellProps) {
       aria-busy={!rings}
       {...chosenDayProps(chosen)}
       onPress={() => onChoose(day)}
-      style={styles.cell}
+      style={[DAY_PLACE, styles.cell]}
     >
-      <DayNumber day={day} chosen={chosen} isToday={day === today} size={discSize} />
-      <DayRings key={day} rings={rings ?? []} size={ringSize} />
+      <DayNumber number={dayOfMonth(day)} chosen={chosen} isToday={day === today} size={discSize} />
+      <DayRings day={day} rings={rings ?? []} size={ringSize} />
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, alignItems: 'center', gap: 3, paddingVertical: 3, borderRadius: RADIUS.field },
+  cell: { alignItems: 'center', gap: 3, paddingVertical: 3, borderRadius: RADIUS.field },
 });
 
 export default DayCell;

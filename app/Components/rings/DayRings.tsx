@@ -1,4 +1,4 @@
-import type { FC } from 'react';
+import { type FC, memo } from 'react';
 import { View } from 'react-native';
 
 import { RINGS_PER_DATE } from '@Constants/limits';
@@ -6,25 +6,30 @@ import { RADIUS } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeProvider';
 import { themedStyles } from '@Hooks/themedStyles';
 import type { Ring } from '@Types/entities';
+import type { Day } from '@Types/time';
 
 import AppText from '../basics/AppText';
 import { typeStyle } from '../basics/typography';
 import { ringName } from './ringName';
 import RingStack from './RingStack';
 
+const More = memo(function More({ count }: { count: number }) {
+  return <AppText style={useStyles().more}>{`+${count}`}</AppText>;
+});
+
 interface DayRingsProps {
+  day: Day;
   rings: readonly Ring[];
   size: number;
 }
 
 /** A day's first four rings, and "+n" for the goals beyond them. */
-const DayRings: FC<DayRingsProps> = ({ rings, size }) => {
-  const styles = useStyles();
+const DayRings: FC<DayRingsProps> = ({ day, rings, size }) => {
   const { goals } = useTheme();
   if (rings.length === 0) return <View style={{ width: size, height: size }} />;
 
   const drawn = rings.slice(0, RINGS_PER_DATE).map(({ goal, done, total }) => ({
-    key: goal.id,
+    key: day + goal.id,
     tone: goals[goal.color],
     fraction: done / total,
   }));
@@ -32,7 +37,7 @@ const DayRings: FC<DayRingsProps> = ({ rings, size }) => {
   return (
     <View role="img" aria-label={rings.map(ringName).join('; ')}>
       <RingStack rings={drawn} size={size} stroke={size * 0.078} />
-      {more > 0 && <AppText style={styles.more}>{`+${more}`}</AppText>}
+      {more > 0 && <More count={more} />}
     </View>
   );
 };

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { usePlannerState } from '@Hooks/usePlannerState';
 import type { RingScope } from '@Store/memory/taskViews';
 import type { Day } from '@Types/time';
-import { monthOf, weeksOfMonth } from '@Utils/days';
+import { daysAroundMonth, monthOf } from '@Utils/days';
 
 import PlainDay from '../pickers/PlainDay';
 import WeekGrid from '../pickers/WeekGrid';
@@ -25,7 +25,7 @@ const RingMonth: FC<RingMonthProps> = ({ day, scope, ringSize, onChoose }) => {
   const month = monthOf(day);
   return (
     <WeekGrid
-      weeks={weeksOfMonth(month, weekStart)}
+      days={daysAroundMonth(month, weekStart)}
       rowGap={Math.max(0, (ringSize - 44) / 2)}
       renderDay={(date) =>
         monthOf(date) === month ? (

@@ -7,12 +7,13 @@ import { arcPath, circlePath, type RingShape } from '@Utils/ringGeometry';
 import { Path, Svg } from './drawing';
 
 interface ArcProps extends RingShape {
+  subject: string;
   tone: Tone;
   fraction: number;
 }
 
-const Arc = memo(function Arc({ tone, fraction, ...shape }: ArcProps) {
-  const shown = useEased(fraction);
+const Arc = memo(function Arc({ subject, tone, fraction, ...shape }: ArcProps) {
+  const shown = useEased(fraction, subject);
   const pen = { fill: 'none', strokeWidth: shape.stroke };
   return (
     <>
@@ -25,7 +26,7 @@ const Arc = memo(function Arc({ tone, fraction, ...shape }: ArcProps) {
 });
 
 interface RingStackProps {
-  /** Outermost first. */
+  /** Outermost first. A ring glides to a new fraction only while its `key` stays the same. */
   rings: readonly { key: string; tone: Tone; fraction: number }[];
   size: number;
   stroke: number;
@@ -38,7 +39,8 @@ const RingStack: FC<RingStackProps> = ({ rings, size, stroke }) => {
     <Svg aria-hidden width={size} height={size}>
       {rings.map(({ key, tone, fraction }, index) => (
         <Arc
-          key={key}
+          key={index}
+          subject={key}
           tone={tone}
           fraction={fraction}
           x={size / 2}

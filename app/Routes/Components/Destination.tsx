@@ -1,4 +1,4 @@
-import type { FC, KeyboardEvent } from 'react';
+import { type KeyboardEvent, memo } from 'react';
 import { Platform } from 'react-native';
 
 import AppText from '@Components/basics/AppText';
@@ -11,20 +11,24 @@ import { useTheme } from '@Contexts/ThemeProvider';
 
 import { useRouteStyles } from '../styles';
 
+type Place = (typeof TABS | typeof SIDEBAR_PAGES)[number];
+
 interface DestinationProps {
-  icon: (typeof TABS | typeof SIDEBAR_PAGES)[number]['icon'];
-  label: string;
+  place: Place;
   isCurrent: boolean;
   /** In the bottom bar rather than the sidebar. */
   inBar?: boolean;
-  onPress(): void;
+  onOpen(name: Place['name']): void;
 }
 
-const Destination: FC<DestinationProps> = ({ icon, label, isCurrent, inBar, onPress }) => {
+const Destination = memo(function Destination(props: DestinationProps) {
+  const { place, isCurrent, inBar, onOpen } = props;
+  const { name, icon, label } = place;
   const styles = useRouteStyles();
   const { text } = useTheme();
   const restingColor = inBar ? FIXED_COLORS.tabQuiet : text;
   const color = isCurrent ? FIXED_COLORS.onFill : restingColor;
+  const onPress = (): void => onOpen(name);
   // React Native Web leaves Enter on a link to the browser, which answers it only on an anchor.
   const onKeyDown = (event: KeyboardEvent): void => {
     if (event.key !== 'Enter' && event.key !== ' ') return;
@@ -45,6 +49,6 @@ const Destination: FC<DestinationProps> = ({ icon, label, isCurrent, inBar, onPr
       </AppText>
     </Touchable>
   );
-};
+});
 
 export default Destination;

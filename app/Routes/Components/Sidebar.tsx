@@ -34,7 +34,7 @@ const placeOf = ({ routes }: NavigationState): string => {
 const Sidebar: FC<SidebarProps> = ({ state, isCovered }) => {
   const styles = useRouteStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const place = placeOf(state);
+  const current = placeOf(state);
   return (
     <View
       role="navigation"
@@ -55,18 +55,18 @@ const Sidebar: FC<SidebarProps> = ({ state, isCovered }) => {
         {TABS.map((tab) => (
           <Destination
             key={tab.name}
-            {...tab}
-            isCurrent={tab.name === place}
-            onPress={() => goToTab(tab.name)}
+            place={tab}
+            isCurrent={tab.name === current}
+            onOpen={goToTab}
           />
         ))}
         <View style={styles.sidebarBreak} />
         {SIDEBAR_PAGES.map((page) => (
           <Destination
             key={page.name}
-            {...page}
-            isCurrent={page.name === place}
-            onPress={() => goToPage(page.name)}
+            place={page}
+            isCurrent={page.name === current}
+            onOpen={goToPage}
           />
         ))}
         <View style={styles.sidebarFoot}>

@@ -2,14 +2,12 @@ import type { FC } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import AppText from '@Components/basics/AppText';
-import Segments from '@Components/basics/Segments';
 import { SwipeArea } from '@Components/gestures/deferredGestures';
 import { useTabWidth } from '@Components/layout/tabMeasures';
 import TabScreen from '@Components/layout/TabScreen';
 import MonthSelector from '@Components/pickers/MonthSelector';
 import RingMonth from '@Components/rings/RingMonth';
 import DayTasks from '@Components/tasks/DayTasks';
-import { CALENDAR } from '@Constants/strings/calendar';
 import { SCREEN_NAMES } from '@Constants/strings/common';
 import { useAfterPaint } from '@Hooks/useAfterPaint';
 import { useDayOnShow } from '@Hooks/useDayOnShow';
@@ -21,13 +19,9 @@ import { fullDayName } from '@Utils/dayNames';
 import { addMonths, monthOf, openingDayOf } from '@Utils/days';
 
 import SuperCalendar from './Components/SuperCalendar';
+import ViewSwitch from './Components/ViewSwitch';
 import { useNeighbouringMonths } from './hooks/useNeighbouringMonths';
 import { useCalendarStyles } from './styles';
-
-const VIEWS = [
-  { value: 'month', label: CALENDAR.month },
-  { value: 'super', label: CALENDAR.superCalendar },
-] as const;
 
 const Calendar: FC<TabProps<'Calendar'>> = ({ route, navigation }) => {
   const styles = useCalendarStyles();
@@ -56,14 +50,7 @@ const Calendar: FC<TabProps<'Calendar'>> = ({ route, navigation }) => {
   return (
     <TabScreen fullWidth title={SCREEN_NAMES.calendar} aside={chosenDay}>
       <MonthSelector month={month} onChange={showMonth} />
-      <Segments
-        label={CALENDAR.view}
-        options={VIEWS}
-        value={isSuper ? 'super' : 'month'}
-        onChange={(choice) =>
-          navigation.setParams({ view: choice === 'super' ? choice : undefined })
-        }
-      />
+      <ViewSwitch isSuper={isSuper} />
       <SwipeArea onSwipe={(direction) => showMonth(addMonths(month, direction))}>
         {isSuper ? (
           <SuperCalendar month={month} width={width} />

@@ -12,12 +12,12 @@ import SearchField from './Components/SearchField';
 import { useFindings } from './hooks/useFindings';
 import { useSearchStyles } from './styles';
 
-const Search: FC = () => {
+const FieldAndResults: FC = () => {
   const [text, setText] = useState('');
   const findings = useFindings(text);
   const { query, tasks, isComplete } = findings;
   return (
-    <StackScreen holdsList title={SCREEN_NAMES.search}>
+    <>
       <View style={useColumn()}>
         <SearchField text={text} onChange={setText} />
         <AppText
@@ -31,8 +31,14 @@ const Search: FC = () => {
         </AppText>
       </View>
       <Results {...findings} />
-    </StackScreen>
+    </>
   );
 };
+
+const Search: FC = () => (
+  <StackScreen holdsList title={SCREEN_NAMES.search}>
+    <FieldAndResults />
+  </StackScreen>
+);
 
 export default Search;

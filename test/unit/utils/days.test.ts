@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { addDays, daysBetween, isDay, weekdayOf, weeksOfMonth } from '@Utils/days';
+import { addDays, daysAroundMonth, daysBetween, isDay, weekdayOf } from '@Utils/days';
 import { calendarDayAt, instantOf, wallTimeAt, wallTimeOn } from '@Utils/wallClock';
 
 import { seeded } from '../../support/seeded';
@@ -34,9 +34,9 @@ describe.each(ZONES)('in %s', (zone) => {
 });
 
 it('lays August out from 26 July when weeks start on Monday', () => {
-  expect(weeksOfMonth('2027-08', 'mon')[0][0]).toBe('2027-07-26');
-  expect(weeksOfMonth('2027-08', 'mon')).toHaveLength(6);
-  expect(weeksOfMonth('2027-08', 'sun')[0][0]).toBe('2027-08-01');
+  expect(daysAroundMonth('2027-08', 'mon')[0]).toBe('2027-07-26');
+  expect(daysAroundMonth('2027-08', 'mon')).toHaveLength(42);
+  expect(daysAroundMonth('2027-08', 'sun')[0]).toBe('2027-08-01');
 });
 
 it('knows which days exist', () => {

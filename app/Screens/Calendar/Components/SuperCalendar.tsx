@@ -7,6 +7,7 @@ import { LAYOUT } from '@Components/basics/layoutStyles';
 import Loading from '@Components/basics/Loading';
 import { crampedText } from '@Components/basics/typography';
 import NoGoalsYet from '@Components/layout/NoGoalsYet';
+import { useGradualCount } from '@Hooks/useGradualCount';
 import { usePlannerState } from '@Hooks/usePlannerState';
 import { useToday } from '@Hooks/useToday';
 import { useView } from '@Hooks/useView';
@@ -17,6 +18,7 @@ import { dayOfMonth, daysOfMonth, monthOf } from '@Utils/days';
 import { ROW_INSET, useCalendarStyles } from '../styles';
 import GoalMonthRow from './GoalMonthRow';
 
+const FIRST_ROWS = 10;
 const ROOM_FOR_EVERY_NUMBER = 19;
 const NUMBER_TEXT = crampedText(12);
 
@@ -33,7 +35,9 @@ const SuperCalendar: FC<SuperCalendarProps> = ({ month, width }) => {
   const ringsByDay = useView(
     useShallow((views) => days.map((day) => views.ringsOn(day, 'history'))),
   );
-  if (ringsByDay.includes(undefined)) return <Loading />;
+  const isLoaded = !ringsByDay.includes(undefined);
+  const drawn = useGradualCount(month, FIRST_ROWS, isLoaded ? goals.length : undefined);
+  if (!isLoaded) return <Loading />;
 
   const rows = [...goals, NO_GOAL]
     .map((goal) => ({
@@ -70,7 +74,7 @@ const SuperCalendar: FC<SuperCalendarProps> = ({ month, width }) => {
           </View>
         ))}
       </View>
-      {rows.map(({ goal, rings }) => (
+      {rows.slice(0, drawn).map(({ goal, rings }) => (
         <GoalMonthRow
           key={goal.id + month}
           goal={goal}

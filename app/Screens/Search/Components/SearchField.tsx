@@ -1,4 +1,4 @@
-import { type FC, useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { type TextInput, View } from 'react-native';
 
 import Icon from '@Components/basics/Icon';
@@ -17,7 +17,7 @@ interface SearchFieldProps {
   onChange(text: string): void;
 }
 
-const SearchField: FC<SearchFieldProps> = ({ text, onChange }) => {
+const SearchField = memo(function SearchField({ text, onChange }: SearchFieldProps) {
   const styles = useSearchStyles();
   const { quiet } = useTheme();
   const input = useRef<TextInput>(null);
@@ -57,6 +57,6 @@ const SearchField: FC<SearchFieldProps> = ({ text, onChange }) => {
       )}
     </View>
   );
-};
+});
 
 export default SearchField;

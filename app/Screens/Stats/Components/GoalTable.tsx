@@ -12,12 +12,14 @@ import RingStack from '@Components/rings/RingStack';
 import { COMMON, numeral } from '@Constants/strings/common';
 import { STATS } from '@Constants/strings/stats';
 import { useTheme } from '@Contexts/ThemeProvider';
+import { useGradualCount } from '@Hooks/useGradualCount';
 import type { GoalFigures, MonthStats } from '@Rules/stats';
 import { wholeMinutes } from '@Utils/durationNames';
 
 import { styles } from '../styles';
 
 const COLUMN_SHARES = [6, 5, 6];
+const FIRST_ROWS = 10;
 
 const rowName = ({ goal, done, total, rate, seconds }: GoalFigures): string =>
   [
@@ -85,10 +87,10 @@ const GoalLine: FC<{ row: GoalFigures; year: string }> = ({ row, year }) => {
   );
 };
 
-const GoalTable: FC<{ stats: MonthStats }> = ({ stats: { goals, month } }) =>
-  goals.length === 0 ? (
-    <NoGoalsYet />
-  ) : (
+const GoalTable: FC<{ stats: MonthStats }> = ({ stats: { goals, month } }) => {
+  const drawn = useGradualCount('goals', FIRST_ROWS, goals.length);
+  if (goals.length === 0) return <NoGoalsYet />;
+  return (
     <Card role="group" aria-label={STATS.goals} style={styles.table}>
       <View aria-hidden style={styles.tableLine}>
         <Cells isHeading figures={STATS.columns}>
@@ -98,7 +100,7 @@ const GoalTable: FC<{ stats: MonthStats }> = ({ stats: { goals, month } }) =>
         </Cells>
         <View style={styles.chevronPlace} />
       </View>
-      {goals.map((row) => (
+      {goals.slice(0, drawn).map((row) => (
         <GoalLine key={row.goal.id} row={row} year={month.slice(0, 4)} />
       ))}
       <AppText variant="caption" quiet style={styles.hint}>
@@ -106,5 +108,6 @@ const GoalTable: FC<{ stats: MonthStats }> = ({ stats: { goals, month } }) =>
       </AppText>
     </Card>
   );
+};
 
 export default GoalTable;

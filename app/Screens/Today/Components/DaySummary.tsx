@@ -31,7 +31,7 @@ const DaySummary: FC<DayProps> = ({ day, onChoose }) => {
       <RingMonth day={day} scope="active" ringSize={30} onChoose={onChoose} />
       {rings.length > 0 && (
         <Card style={styles.summary}>
-          <DayRings key={day} rings={rings} size={116} />
+          <DayRings day={day} rings={rings} size={116} />
           <View style={styles.legend}>
             <AppText>{CALENDAR.ringsClosed(rings.filter(isClosed).length, rings.length)}</AppText>
             {rings.map(({ goal, done, total }) => (

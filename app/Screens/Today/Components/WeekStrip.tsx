@@ -33,7 +33,7 @@ const WeekStrip: FC<DayProps> = ({ day, onChoose }) => {
       <View style={LAYOUT.fill}>
         <SwipeArea onSwipe={turn}>
           <WeekGrid
-            weeks={[weekOf(day, weekStart)]}
+            days={weekOf(day, weekStart)}
             renderDay={(date) => (
               <DayCell
                 day={date}

@@ -79,6 +79,11 @@ for (const [width, viewport] of Object.entries({ phone: PHONE, desktop: DESKTOP 
       await expect(text(page, 'Study · Inbox')).toBeVisible();
       await expect(text(page, 'Study · Sat 4 May 2019')).toBeVisible();
 
+      await page.keyboard.press('ArrowDown');
+      await expect(checkbox(page, 'CAFE list')).toBeFocused();
+      await page.keyboard.press('ArrowUp');
+      await expect(box).toBeFocused();
+
       await text(page, 'At the Café Flore').click();
       await expect(page).toHaveURL(/task\//);
       await page.goBack();

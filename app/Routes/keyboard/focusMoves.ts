@@ -3,10 +3,10 @@ const reachable = (selector: string, within: ParentNode = document): HTMLElement
     (element) => element.offsetParent && !element.closest('[inert]'),
   );
 
-/** Goes to the checkbox of the task below or above. False when there is none. */
+/** Goes to the checkbox of the task below or above, or up to a search field. False when there is none. */
 export const focusTask = (direction: 1 | -1): boolean => {
   const focused = document.activeElement ?? document.body;
-  const boxes = reachable('[role=checkbox]');
+  const boxes = reachable('[role=checkbox], [role=searchbox]');
   const own = boxes.findIndex((box) => box.parentElement?.contains(focused));
   const next = own < 0 && direction > 0 ? boxes[0] : boxes[own + direction];
   next?.focus();

@@ -5,7 +5,7 @@ import type { Unsubscribe } from '@Types/subscription';
 
 import { navigationRef } from '../moves';
 import { frameOf } from '../screens';
-import { wrapFocus } from './focusMoves';
+import { focusTask, wrapFocus } from './focusMoves';
 import { shortcutFor } from './shortcuts';
 
 const screenInFront = (): string => navigationRef.getRootState()?.routes.at(-1)?.name ?? 'Tabs';
@@ -29,11 +29,13 @@ export const listenToKeyboard = (planner: Planner, showList: () => void): Unsubs
     if (action && action() !== false) event.preventDefault();
   };
 
-  // Text fields keep their keys from bubbling, so these two are caught on the way down.
-  const catchTabAndEscape = (event: KeyboardEvent): void => {
+  // Text fields keep their keys from bubbling, so these are caught on the way down.
+  const catchInFields = (event: KeyboardEvent): void => {
     if (isOverlayOpen() || event.isComposing) return;
     if (event.key === 'Escape' && !event.repeat) escape = event;
     if (event.key === 'Tab' && wrapFocus(event.shiftKey)) event.preventDefault();
+    const isSearching = (event.target as Element).matches('[role=searchbox]');
+    if (event.key === 'ArrowDown' && isSearching && focusTask(1)) event.preventDefault();
   };
 
   // On release, as overlays do: on the press, it would close the very question that it raises.
@@ -47,7 +49,7 @@ export const listenToKeyboard = (planner: Planner, showList: () => void): Unsubs
 
   const listening = new AbortController();
   const { signal } = listening;
-  document.addEventListener('keydown', catchTabAndEscape, { signal, capture: true });
+  document.addEventListener('keydown', catchInFields, { signal, capture: true });
   document.addEventListener('keydown', runShortcut, { signal });
   document.addEventListener('keyup', closeOnEscape, { signal });
   return () => listening.abort();

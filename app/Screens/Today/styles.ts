@@ -18,7 +18,7 @@ export const useTodayStyles = themedStyles((theme) => ({
     marginBottom: -8,
   },
   strip: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -SIZE.gutter },
-  weekArrow: { width: 24, height: 64 },
+  weekArrow: { minWidth: 24, maxWidth: SIZE.target, height: 64 },
   reconnect: {
     flexDirection: 'row',
     flexWrap: 'wrap',

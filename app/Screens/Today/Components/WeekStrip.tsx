@@ -1,5 +1,5 @@
 import type { FC } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import IconButton from '@Components/basics/IconButton';
 import { LAYOUT } from '@Components/basics/layoutStyles';
@@ -7,6 +7,7 @@ import { SwipeArea } from '@Components/gestures/deferredGestures';
 import WeekGrid from '@Components/pickers/WeekGrid';
 import DayCell from '@Components/rings/DayCell';
 import { DATES } from '@Constants/strings/common';
+import { SIZE } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeProvider';
 import { useIsWide } from '@Hooks/useIsWide';
 import { usePlannerState } from '@Hooks/usePlannerState';
@@ -20,7 +21,10 @@ const WeekStrip: FC<DayProps> = ({ day, onChoose }) => {
   const isWide = useIsWide();
   const weekStart = usePlannerState((state) => state.settings.weekStart);
   const turn = (direction: number): void => onChoose(addDays(day, 7 * direction));
-  const arrow = { size: 16, color: useTheme().quiet, hitSlop: 10, style: styles.weekArrow };
+  // The arrows take what seven full-sized days leave.
+  const spare = (useWindowDimensions().width - 7 * SIZE.target) / 2;
+  const style = [styles.weekArrow, { width: spare }];
+  const arrow = { size: 16, color: useTheme().quiet, hitSlop: 10, style };
 
   return (
     <View style={styles.strip}>

@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FC } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { TIMER } from '@Constants/strings/timer';
 import { RADIUS, SIZE } from '@Constants/theme';
 import { usePlanner } from '@Contexts/PlannerProvider';
 import { useTheme } from '@Contexts/ThemeProvider';
+import { useEased } from '@Hooks/useEased';
 import { useElapsedSeconds } from '@Hooks/useElapsedSeconds';
 import { useGoal } from '@Hooks/useGoals';
 import { useView } from '@Hooks/useView';
 import { isPaused } from '@Rules/timer';
 import { requestStop, togglePause } from '@Services/timerControls';
-import type { TimerSession } from '@Types/entities';
+import type { Task, TimerSession } from '@Types/entities';
 import { stopwatchName } from '@Utils/durationNames';
 
 import AppText from '../basics/AppText';
@@ -23,15 +24,11 @@ import Touchable from '../basics/Touchable';
 const Digits: FC<{ session: TimerSession }> = ({ session }) =>
   stopwatchName(useElapsedSeconds(session));
 
-const TimerBar: FC = () => {
+const Bar: FC<{ session: TimerSession; task: Task }> = ({ session, task }) => {
   const planner = usePlanner();
   const navigation = useNavigation();
-  const session = useView((views) => views.runningSession());
-  const task = useView((views) => session && views.task(session.taskId));
-  const { color } = useGoal(task?.goalId ?? '');
+  const { color } = useGoal(task.goalId);
   const { text } = useTheme().goals[color];
-  if (!session || !task) return null;
-
   const paused = isPaused(session);
   return (
     <Card tint={color} style={styles.bar}>
@@ -62,6 +59,18 @@ const TimerBar: FC = () => {
         onPress={() => requestStop(planner, session)}
       />
     </Card>
+  );
+};
+
+/** Its room closes gently, or ticking a timed task would snatch the list from under the finger. */
+const TimerBar: FC = () => {
+  const session = useView((views) => views.runningSession());
+  const task = useView((views) => session && views.task(session.taskId));
+  const room = useEased(task ? SIZE.target + SIZE.gap : 0);
+  return session && task ? (
+    <Bar session={session} task={task} />
+  ) : (
+    <View style={{ height: room }} />
   );
 };
 

@@ -45,6 +45,39 @@ test('the month shows four rings and "+n", and turns by swipe, arrows and picker
   await expect(button(page, 'Friday, 8 January')).toHaveAttribute('aria-pressed', 'true');
 });
 
+test('a ring glides after a tick, but never from another month’s figure', async ({ page }) => {
+  await openApp(page, '/calendar?day=2027-01-01', async (planner) => {
+    await addTask(planner, 'Read', { date: '2027-01-01' });
+    await addTask(planner, 'Write', { date: '2026-12-01' });
+  });
+  const strokesOn = (date) => button(page, date).locator('path');
+  await expect(checkbox(page, 'Read')).toBeVisible();
+  // A chunk that came later would mount the month anew.
+  await page.waitForLoadState('networkidle');
+  await page.clock.pauseAt('2027-01-08T10:00Z');
+
+  await checkbox(page, 'Read').check();
+  const closing = strokesOn('Friday, 1 January; Study, 1 of 1 done');
+  await expect(closing).toHaveCount(1);
+  await page.clock.runFor(100);
+  // Part of an arc, over its track.
+  await expect(closing).toHaveCount(2);
+
+  await button(page, 'Previous month').click();
+  const empty = strokesOn('Tuesday, 1 December 2026; Study, 0 of 1 done');
+  await expect(empty).toHaveCount(1);
+  await expect(empty).not.toHaveAttribute('stroke-linecap');
+});
+
+test('the Super Calendar and Stats have a row for each of 25 goals', async ({ page }) => {
+  await openApp(page, '/calendar?view=super', async (planner) => {
+    for (let number = 1; number <= 25; number++) await addGoal(planner, `Goal ${number}`);
+  });
+  await expect(page.getByRole('slider')).toHaveCount(25);
+  await link(page, 'Stats').click();
+  await expect(button(page, /^Goal \d+,/)).toHaveCount(25);
+});
+
 test('the Calendar and the date picker both follow the week start', async ({ page }) => {
   await openApp(page, '/calendar?day=2027-08-10', addGoal);
   await expect(dates(page).first()).toHaveAccessibleName('Monday, 26 July');

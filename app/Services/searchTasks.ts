@@ -9,10 +9,12 @@ export interface Findings {
   /** The Inbox first, then the latest day first. */
   tasks: readonly Task[];
   isComplete: boolean;
+  /** The latest matches, sent to be drawn while the rest are counted. */
+  isPreview?: boolean;
 }
 
-/** Short, so that the latest matches are drawn before the rest are counted. */
-const FIRST_STRETCH_MS = 2;
+export const RESULTS_ON_A_SCREEN = 10;
+
 const LONGEST_STRETCH_MS = 8;
 const TASKS_BETWEEN_CLOCK_CHECKS = 100;
 const BETWEEN_REPORTS_MS = 250;
@@ -38,7 +40,7 @@ export const searchTasks = async (
   const { today } = store.getState();
   views.wholeHistory();
 
-  let isStretchOver = startStretch(FIRST_STRETCH_MS);
+  let isStretchOver = startStretch(LONGEST_STRETCH_MS);
   let unchecked = 0;
   const isOutOfBreath = (coming: readonly Task[]): boolean => {
     unchecked += coming.length + 1;
@@ -47,21 +49,25 @@ export const searchTasks = async (
     return isStretchOver();
   };
 
-  let reported = { at: -Infinity, count: 0 };
-  const reportSoFar = (isComplete: boolean): void => {
-    const at = performance.now();
-    const count = ahead.length + untilToday.length;
-    const isNews = (reported.count === 0 && count > 0) || at - reported.at > BETWEEN_REPORTS_MS;
-    if (signal?.aborted || !(isComplete || isNews)) return;
-    reported = { at, count };
-    report({ tasks: withoutRepeats(ahead, today).concat(untilToday), isComplete });
+  let hasReported = false;
+  let isReportDue = startStretch(BETWEEN_REPORTS_MS);
+  const reportSoFar = (stage: Omit<Findings, 'tasks'>): void => {
+    if (signal?.aborted) return;
+    hasReported = true;
+    isReportDue = startStretch(BETWEEN_REPORTS_MS);
+    report({ ...stage, tasks: withoutRepeats(ahead, today).concat(untilToday) });
   };
 
   for (const month of [...views.monthsInUse()].reverse()) {
     for (const day of [...daysOfMonth(month)].reverse()) {
       let tasks = views.tasksOn(day);
-      if (!tasks || isOutOfBreath(tasks)) {
-        reportSoFar(false);
+      // While the storage keeps the search waiting, even one match is worth showing.
+      const hasEnough = tasks
+        ? untilToday.length >= RESULTS_ON_A_SCREEN
+        : ahead.length + untilToday.length > 0;
+      const isPreview = hasEnough && !hasReported;
+      if (!tasks || isPreview || isOutOfBreath(tasks)) {
+        if (isPreview || isReportDue()) reportSoFar({ isComplete: false, isPreview });
         await breathe();
         tasks = await planner.read(() => views.tasksOn(day));
         isStretchOver = startStretch(LONGEST_STRETCH_MS);
@@ -71,5 +77,5 @@ export const searchTasks = async (
       for (const task of matchesAmong(tasks, query)) found.push(task);
     }
   }
-  reportSoFar(true);
+  reportSoFar({ isComplete: true });
 };

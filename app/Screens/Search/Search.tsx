@@ -5,7 +5,6 @@ import AppText from '@Components/basics/AppText';
 import StackScreen from '@Components/layout/StackScreen';
 import { useColumn } from '@Components/layout/useColumn';
 import { SCREEN_NAMES } from '@Constants/strings/common';
-import { SEARCH } from '@Constants/strings/search';
 
 import Results from './Components/Results';
 import SearchField from './Components/SearchField';
@@ -15,7 +14,7 @@ import { useSearchStyles } from './styles';
 const FieldAndResults: FC = () => {
   const [text, setText] = useState('');
   const findings = useFindings(text);
-  const { query, tasks, isComplete } = findings;
+  const { query, caption, isComplete } = findings;
   return (
     <>
       <View style={useColumn()}>
@@ -27,7 +26,7 @@ const FieldAndResults: FC = () => {
           quiet
           style={useSearchStyles().count}
         >
-          {query.length > 0 && (isComplete ? SEARCH.count : SEARCH.countSoFar)(tasks.length)}
+          {caption}
         </AppText>
       </View>
       <Results {...findings} />

@@ -83,6 +83,18 @@ it('goes through the Inbox, routines and unread history, the latest first', asyn
   ]);
 });
 
+it('hands over the latest screenful before it has counted the rest', async () => {
+  const planner = await openPlanner();
+  for (let day = 10; day <= 24; day++) await addTask(planner, 'Run', { date: `2026-12-${day}` });
+  await planner.read(planner.views.wholeHistory);
+
+  const reports = [];
+  await searchTasks(planner, queryOf('run'), (findings) => reports.push(findings));
+  expect(reports[0].isPreview).toBe(true);
+  expect(reports.at(-1).tasks).toHaveLength(15);
+  expect(reports[0].tasks).toEqual(reports.at(-1).tasks.slice(0, 10));
+});
+
 it('reports nothing once it is called off', async () => {
   const planner = await openPlanner();
   await addTask(planner, 'Run');

@@ -5,6 +5,7 @@ import EmptyState from '@Components/basics/EmptyState';
 import Loading from '@Components/basics/Loading';
 import { useColumn } from '@Components/layout/useColumn';
 import { SEARCH } from '@Constants/strings/search';
+import { RESULTS_ON_A_SCREEN } from '@Services/searchTasks';
 
 import type { QueryFindings } from '../hooks/useFindings';
 import { useSearchStyles } from '../styles';
@@ -22,7 +23,7 @@ const Results = memo(function Results({ query, tasks, isComplete }: QueryFinding
       key={query.join()}
       data={tasks}
       renderItem={({ item }) => <ResultRow task={item} query={query} />}
-      initialNumToRender={10}
+      initialNumToRender={RESULTS_ON_A_SCREEN}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
       // A browser would take the focus away at a turn of the mouse wheel too.

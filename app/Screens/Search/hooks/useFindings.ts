@@ -1,14 +1,17 @@
 import { useEffect, useState } from 'react';
 
+import { SEARCH } from '@Constants/strings/search';
 import { usePlanner } from '@Contexts/PlannerProvider';
 import { type Query, queryOf } from '@Rules/search';
 import { type Findings, searchTasks } from '@Services/searchTasks';
 
 export interface QueryFindings extends Findings {
   query: Query;
+  /** How many there are, in words. */
+  caption: string;
 }
 
-const NONE: QueryFindings = { query: [], tasks: [], isComplete: false };
+const NONE: QueryFindings = { query: [], tasks: [], isComplete: false, caption: '' };
 
 /** Follows edits too. The last query's findings stay until the next has something to show. */
 export const useFindings = (typed: string): QueryFindings => {
@@ -22,7 +25,10 @@ export const useFindings = (typed: string): QueryFindings => {
       setFindings((shown) => {
         if (query.length === 0) return NONE;
         const isBehind = !next.isComplete && next.tasks.length < shown.tasks.length;
-        return shown.query === query && isBehind ? shown : { ...next, query };
+        if (shown.query === query && isBehind) return shown;
+        const caption = (next.isComplete ? SEARCH.count : SEARCH.countSoFar)(next.tasks.length);
+        // The full count mostly follows a preview at once, so its own would only flicker.
+        return { ...next, query, caption: next.isPreview ? shown.caption : caption };
       });
     // Thrown from a state update, a failure reaches the error boundary.
     const fail = (error: unknown): void =>

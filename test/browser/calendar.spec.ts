@@ -74,6 +74,10 @@ test('the Super Calendar and Stats have a row for each of 25 goals', async ({ pa
     for (let number = 1; number <= 25; number++) await addGoal(planner, `Goal ${number}`);
   });
   await expect(page.getByRole('slider')).toHaveCount(25);
+  const lowRow = page.getByRole('slider', { name: 'Goal 24' });
+  await drag(page, lowRow, { x: -150 });
+  await expect(page).toHaveURL(/day=2027-02-01/);
+  await expect(lowRow).toBeInViewport();
   await link(page, 'Stats').click();
   await expect(button(page, /^Goal \d+,/)).toHaveCount(25);
 });

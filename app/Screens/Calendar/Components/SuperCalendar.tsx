@@ -36,7 +36,8 @@ const SuperCalendar: FC<SuperCalendarProps> = ({ month, width }) => {
     useShallow((views) => days.map((day) => views.ringsOn(day, 'history'))),
   );
   const isLoaded = !ringsByDay.includes(undefined);
-  const drawn = useGradualCount(month, FIRST_ROWS, isLoaded ? goals.length : undefined);
+  // Starting over for each month would shorten the page and lose the scroll position.
+  const drawn = useGradualCount('goals', FIRST_ROWS, isLoaded ? goals.length : undefined);
   if (!isLoaded) return <Loading />;
 
   const rows = [...goals, NO_GOAL]

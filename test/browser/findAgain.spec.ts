@@ -84,9 +84,13 @@ for (const [width, viewport] of Object.entries({ phone: PHONE, desktop: DESKTOP 
       await page.keyboard.press('ArrowUp');
       await expect(box).toBeFocused();
 
-      await text(page, 'At the Café Flore').click();
+      await expect(text(page, 'At the Café Flore')).toBeVisible();
+      await checkbox(page, 'Meet Zoë').press('Enter');
       await expect(page).toHaveURL(/task\//);
       await page.goBack();
+      await expect(checkbox(page, 'Meet Zoë').first()).not.toBeChecked();
+      await checkbox(page, 'CAFE list').press('/');
+      await expect(box).toBeFocused();
       await expect(box).toHaveValue('cafe');
       await text(page, 'CAFE list').click({ button: 'right' });
       await button(page, 'Delete').click();

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
+import { type KeyboardEvent, memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COMMON } from '@Constants/strings/common';
@@ -30,16 +30,23 @@ interface TaskRowProps {
 
 const TaskRow = memo(function TaskRow({ task, markedTitle, caption, action, menu }: TaskRowProps) {
   const navigation = useNavigation();
+  const open = (): void => navigation.navigate('TaskDetail', { taskId: task.id });
+  // The arrow keys stop on checkboxes, where Enter would otherwise tick as Space does.
+  const onKeyDownCapture = (event: KeyboardEvent): void => {
+    if (event.key !== 'Enter' || !(event.target as Element).matches('[role=checkbox]')) return;
+    event.stopPropagation();
+    open();
+  };
   const openMenu = (event: { preventDefault(): void }): void => {
     event.preventDefault();
     if (!useListParts.getState().parts?.liftHeldRow()) openTaskMenu(task, menu);
   };
   return (
     <ToneProvider color={useGoal(task.goalId).color}>
-      <View style={styles.row}>
+      <View {...{ onKeyDownCapture }} style={styles.row}>
         <TaskCheckBox task={task} />
         <Touchable
-          onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
+          onPress={open}
           onLongPress={openMenu}
           {...{ onContextMenu: openMenu }}
           accessibilityActions={[{ name: 'menu', label: COMMON.optionsFor(task.title) }]}

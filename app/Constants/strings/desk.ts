@@ -17,7 +17,7 @@ export const SHORTCUT_LIST = [
   [['Shift', '←', '→'], 'Another month; in Calendar, another day'],
   [['↑', '↓'], 'Move between tasks'],
   [['Space'], 'Tick'],
-  [['Enter'], 'Save'],
+  [['Enter'], 'Open a task, or save'],
   [['Esc'], 'Close'],
   [['Ctrl or ⌘', 'Z'], 'Undo'],
   [['?'], 'This list'],

@@ -13,6 +13,8 @@ export const focusTask = (direction: 1 | -1): boolean => {
   return Boolean(next);
 };
 
+export const focusSearchField = (): void => reachable('[role=searchbox]')[0]?.focus();
+
 /** Makes Tab go round inside an editor's dialog. False when the browser's own move will do. */
 export const wrapFocus = (isBackwards: boolean): boolean => {
   const dialog = reachable('[role=dialog]').pop();

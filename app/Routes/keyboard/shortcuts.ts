@@ -5,7 +5,7 @@ import type { Day } from '@Types/time';
 import { addDays, addMonths, monthOf, openingDayOf } from '@Utils/days';
 
 import { goToPage, goToTab, goToToday, listOnShow, navigationRef, startNewTask } from '../moves';
-import { focusTask } from './focusMoves';
+import { focusSearchField, focusTask } from './focusMoves';
 
 const turn = (direction: 1 | -1, withShift: boolean, today: Day): boolean => {
   const { name = '', key, params } = listOnShow() ?? {};
@@ -34,7 +34,10 @@ export const shortcutFor = (
   const actions: Record<string, () => unknown> = {
     n: startNewTask,
     t: goToToday,
-    '/': () => goToPage('Search'),
+    '/': () => {
+      goToPage('Search');
+      focusSearchField();
+    },
     arrowleft: () => turn(-1, shiftKey, today),
     arrowright: () => turn(1, shiftKey, today),
     arrowup: () => focusTask(-1),

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { RADIUS, SIZE } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeProvider';
 import { useTone } from '@Contexts/ToneProvider';
+import { useTextWidth } from '@Hooks/useTextWidth';
 
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
@@ -36,6 +37,7 @@ const Button: FC<ButtonProps> = ({
     danger: { backgroundColor: theme.card, color: theme.danger },
     link: { backgroundColor: undefined, color: tone.text },
   }[kind];
+  const minWidth = useTextWidth(90);
   const isLink = kind === 'link';
 
   return (
@@ -45,7 +47,7 @@ const Button: FC<ButtonProps> = ({
       style={[
         styles.button,
         isLink && styles.link,
-        grow && styles.grow,
+        grow && [styles.grow, { minWidth }],
         { backgroundColor },
         style,
       ]}

@@ -14,11 +14,11 @@ export const typeStyle = (points: number, weight: keyof typeof FONTS = 'medium')
 const CRAMPED_TEXT_SCALE = 1.25;
 
 /** For labels in a row of fixed columns, which would run into each other at twice their size. */
-export const crampedText = (points: number): TextProps => ({
-  maxFontSizeMultiplier: CRAMPED_TEXT_SCALE,
+export const crampedText = (points: number, most = CRAMPED_TEXT_SCALE): TextProps => ({
+  maxFontSizeMultiplier: most,
   style: {
     fontSize: Platform.select<unknown>({
-      web: `min(${points / 16}rem, ${points * CRAMPED_TEXT_SCALE}px)`,
+      web: `min(${points / 16}rem, ${points * most}px)`,
       default: points,
     }) as number,
   },

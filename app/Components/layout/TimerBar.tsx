@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FC } from 'react';
+import { type FC, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TIMER } from '@Constants/strings/timer';
@@ -24,7 +24,7 @@ import Touchable from '../basics/Touchable';
 const Digits: FC<{ session: TimerSession }> = ({ session }) =>
   stopwatchName(useElapsedSeconds(session));
 
-const Bar: FC<{ session: TimerSession; task: Task }> = ({ session, task }) => {
+const Bar = memo(function Bar({ session, task }: { session: TimerSession; task: Task }) {
   const planner = usePlanner();
   const navigation = useNavigation();
   const { color } = useGoal(task.goalId);
@@ -60,7 +60,7 @@ const Bar: FC<{ session: TimerSession; task: Task }> = ({ session, task }) => {
       />
     </Card>
   );
-};
+});
 
 /** Its room closes gently, or ticking a timed task would snatch the list from under the finger. */
 const TimerBar: FC = () => {

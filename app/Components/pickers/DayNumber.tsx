@@ -6,6 +6,9 @@ import { themedStyles } from '@Hooks/themedStyles';
 
 import AppText from '../basics/AppText';
 import { LAYOUT } from '../basics/layoutStyles';
+import { crampedText } from '../basics/typography';
+
+const LARGE_NUMBER = crampedText(16.5, 1.6);
 
 /** A button is "selected" to a phone's screen reader, but can only be "pressed" in a browser. */
 export const chosenDayProps = (chosen: boolean): object => ({
@@ -33,7 +36,7 @@ const DayNumber = memo(function DayNumber(props: DayNumberProps) {
       ]}
     >
       <AppText
-        variant={size < 28 ? 'caption' : 'body'}
+        {...(size < 28 ? { variant: 'caption' } : LARGE_NUMBER)}
         quiet={quiet}
         color={chosen ? FIXED_COLORS.onFill : undefined}
       >

@@ -1,9 +1,10 @@
 import type { FC } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import IconButton from '@Components/basics/IconButton';
 import { LAYOUT } from '@Components/basics/layoutStyles';
 import { SwipeArea } from '@Components/gestures/deferredGestures';
+import { useTabWidth } from '@Components/layout/tabMeasures';
 import WeekGrid from '@Components/pickers/WeekGrid';
 import DayCell from '@Components/rings/DayCell';
 import { DATES } from '@Constants/strings/common';
@@ -22,9 +23,9 @@ const WeekStrip: FC<DayProps> = ({ day, onChoose }) => {
   const weekStart = usePlannerState((state) => state.settings.weekStart);
   const turn = (direction: number): void => onChoose(addDays(day, 7 * direction));
   // The arrows take what seven full-sized days leave.
-  const spare = (useWindowDimensions().width - 7 * SIZE.target) / 2;
+  const spare = SIZE.gutter + (useTabWidth({ hasAside: true }) - 7 * SIZE.target) / 2;
   const style = [styles.weekArrow, { width: spare }];
-  const arrow = { size: 16, color: useTheme().quiet, hitSlop: 10, style };
+  const arrow = { size: 16, color: useTheme().quiet, style };
 
   return (
     <View style={styles.strip}>

@@ -21,7 +21,7 @@ import { useIsWide } from '@Hooks/useIsWide';
 import Today from '@Screens/Today/Today';
 
 import Destination from './Components/Destination';
-import { goToTab, goToToday, startNewTask } from './moves';
+import { goToToday, startNewTask } from './moves';
 import { deferredScreen } from './screens';
 import { useRouteStyles } from './styles';
 
@@ -105,13 +105,7 @@ const Tabs: FC = () => {
         tabBar={({ routeName, selectedTab }: { routeName: string; selectedTab: string }) => (
           <OnBar width={(width - SIZE.tabBar) / TABS.length}>
             {TABS.filter(({ name }) => name === routeName && !isWide).map((tab) => (
-              <Destination
-                inBar
-                key={tab.name}
-                place={tab}
-                isCurrent={tab.name === selectedTab}
-                onOpen={goToTab}
-              />
+              <Destination inBar key={tab.name} place={tab} isCurrent={tab.name === selectedTab} />
             ))}
           </OnBar>
         )}

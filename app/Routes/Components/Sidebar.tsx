@@ -12,7 +12,7 @@ import Emblem from '@Components/rings/Emblem';
 import { SIDEBAR_PAGES, TABS } from '@Constants/destinations';
 import { APP_NAME, SCREEN_NAMES } from '@Constants/strings/common';
 
-import { goToPage, goToTab, startNewTask } from '../moves';
+import { startNewTask } from '../moves';
 import { useRouteStyles } from '../styles';
 import Destination from './Destination';
 import { coveredProps } from './Scene';
@@ -53,21 +53,11 @@ const Sidebar: FC<SidebarProps> = ({ state, isCovered }) => {
           style={styles.newTask}
         />
         {TABS.map((tab) => (
-          <Destination
-            key={tab.name}
-            place={tab}
-            isCurrent={tab.name === current}
-            onOpen={goToTab}
-          />
+          <Destination key={tab.name} place={tab} isCurrent={tab.name === current} />
         ))}
         <View style={styles.sidebarBreak} />
         {SIDEBAR_PAGES.map((page) => (
-          <Destination
-            key={page.name}
-            place={page}
-            isCurrent={page.name === current}
-            onOpen={goToPage}
-          />
+          <Destination key={page.name} place={page} isCurrent={page.name === current} />
         ))}
         <View style={styles.sidebarFoot}>
           <SidebarSyncStatus />

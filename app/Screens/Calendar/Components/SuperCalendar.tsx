@@ -7,7 +7,7 @@ import { LAYOUT } from '@Components/basics/layoutStyles';
 import Loading from '@Components/basics/Loading';
 import { crampedText } from '@Components/basics/typography';
 import NoGoalsYet from '@Components/layout/NoGoalsYet';
-import { useGradualCount } from '@Hooks/useGradualCount';
+import { useGoalRowCount } from '@Hooks/useGoalRowCount';
 import { usePlannerState } from '@Hooks/usePlannerState';
 import { useToday } from '@Hooks/useToday';
 import { useView } from '@Hooks/useView';
@@ -18,7 +18,6 @@ import { dayOfMonth, daysOfMonth, monthOf } from '@Utils/days';
 import { ROW_INSET, useCalendarStyles } from '../styles';
 import GoalMonthRow from './GoalMonthRow';
 
-const FIRST_ROWS = 10;
 const ROOM_FOR_EVERY_NUMBER = 19;
 const NUMBER_TEXT = crampedText(12);
 
@@ -30,17 +29,16 @@ interface SuperCalendarProps {
 const SuperCalendar: FC<SuperCalendarProps> = ({ month, width }) => {
   const styles = useCalendarStyles();
   const today = useToday();
-  const goals = usePlannerState((state) => state.goals);
+  const goals = [...usePlannerState((state) => state.goals), NO_GOAL];
   const days = daysOfMonth(month);
   const ringsByDay = useView(
     useShallow((views) => days.map((day) => views.ringsOn(day, 'history'))),
   );
   const isLoaded = !ringsByDay.includes(undefined);
-  // Starting over for each month would shorten the page and lose the scroll position.
-  const drawn = useGradualCount('goals', FIRST_ROWS, isLoaded ? goals.length : undefined);
+  const drawn = useGoalRowCount(isLoaded ? goals.length : 0);
   if (!isLoaded) return <Loading />;
 
-  const rows = [...goals, NO_GOAL]
+  const rows = goals
     .map((goal) => ({
       goal,
       rings: ringsByDay.map((rings) => rings?.find((ring) => ring.goal.id === goal.id)),

@@ -12,14 +12,13 @@ import RingStack from '@Components/rings/RingStack';
 import { COMMON, numeral } from '@Constants/strings/common';
 import { STATS } from '@Constants/strings/stats';
 import { useTheme } from '@Contexts/ThemeProvider';
-import { useGradualCount } from '@Hooks/useGradualCount';
+import { useGoalRowCount } from '@Hooks/useGoalRowCount';
 import type { GoalFigures, MonthStats } from '@Rules/stats';
 import { wholeMinutes } from '@Utils/durationNames';
 
 import { styles } from '../styles';
 
 const COLUMN_SHARES = [6, 5, 6];
-const FIRST_ROWS = 10;
 
 const rowName = ({ goal, done, total, rate, seconds }: GoalFigures): string =>
   [
@@ -88,7 +87,7 @@ const GoalLine: FC<{ row: GoalFigures; year: string }> = ({ row, year }) => {
 };
 
 const GoalTable: FC<{ stats: MonthStats }> = ({ stats: { goals, month } }) => {
-  const drawn = useGradualCount('goals', FIRST_ROWS, goals.length);
+  const drawn = useGoalRowCount(goals.length);
   if (goals.length === 0) return <NoGoalsYet />;
   return (
     <Card role="group" aria-label={STATS.goals} style={styles.table}>
